@@ -1,0 +1,1 @@
+// Each capability declares its functions and imports a handler only when it is first called.
