@@ -1,0 +1,16 @@
+import { connectivitySlice } from './connectivitySlice.js';
+import { noticesSlice } from './noticesSlice.js';
+import { sessionSlice } from './sessionSlice.js';
+import { settingsSlice } from './settingsSlice.js';
+import { writeQueueSlice } from './writeQueueSlice.js';
+
+// The state of a persisted slice is an object, and each of its keys is stored as one record.
+
+/** Persisted, and kept whoever is signed in. */
+export const DEVICE_SLICES = [sessionSlice, settingsSlice];
+
+/** Persisted under the uid, and replaced when the account changes. */
+export const ACCOUNT_SLICES = [writeQueueSlice];
+
+/** Not persisted. */
+export const MEMORY_SLICES = [connectivitySlice, noticesSlice];
