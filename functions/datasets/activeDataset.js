@@ -1,0 +1,27 @@
+import { LRUCache } from 'lru-cache';
+
+export const ACTIVE_DATASET_PATH = 'settings/activeDataset';
+const POINTER_TTL_MS = 5000;
+
+/** Resolves to `{ version, extracts, layers, activatedAt }`, or null before the first import. */
+export async function readActiveDataset(database) {
+  const pointer = (await database.doc(ACTIVE_DATASET_PATH).get()).data();
+  return pointer ? { ...pointer, layers: JSON.parse(pointer.layers) } : null;
+}
+
+/** Returns a function like `readActiveDataset` that reuses its result for a few seconds. */
+export function createActiveDatasetReader(database) {
+  const cache = new LRUCache({
+    max: 1,
+    ttl: POINTER_TTL_MS,
+    fetchMethod: async () => ({ dataset: await readActiveDataset(database) }),
+  });
+  return async () => (await cache.fetch(ACTIVE_DATASET_PATH)).dataset;
+}
+
+/** Makes `dataset` the one that the functions serve, in one write. */
+export async function activateDataset(database, { version, extracts, layers }, activatedAt) {
+  // Layer metadata is stored as JSON text because Firestore rejects nested arrays.
+  const pointer = { version, extracts, layers: JSON.stringify(layers), activatedAt };
+  await database.doc(ACTIVE_DATASET_PATH).set(pointer);
+}
