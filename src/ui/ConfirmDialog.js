@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { Button } from './Button.js';
+import { layout } from './layout.js';
+import { Text } from './Text.js';
+import { colors, radii, spacing } from './theme.js';
+
+/** Asks before an action. Like a Sheet, it renders in a portal above the navigator. */
+export function ConfirmDialog({ isOpen, title, message, children, ...actions }) {
+  const { t } = useTranslation();
+  const { confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel } = actions;
+  if (!isOpen) return null;
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="height" style={layout.fill}>
+        <Dialog visible dismissable={!isLoading} onDismiss={onCancel} style={styles.dialog}>
+          <View style={styles.content}>
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            {Boolean(message) && <Text color={colors.muted}>{message}</Text>}
+            {children}
+            <View style={[layout.row, styles.actions]}>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                isDisabled={isLoading}
+                onPress={() => onCancel()}
+                style={layout.fill}
+              />
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={() => onConfirm()}
+                style={layout.fill}
+              />
+            </View>
+          </View>
+        </Dialog>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.gap, marginTop: 0, padding: spacing.page + spacing.xs },
+  actions: { alignItems: 'stretch', marginTop: spacing.sm },
+});

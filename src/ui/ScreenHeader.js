@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton.js';
+import { layout } from './layout.js';
+import { Text } from './Text.js';
+import { spacing } from './theme.js';
+
+/** A screen's title bar. `children` are its actions. */
+export function ScreenHeader({ title, subtitle, onBack, backIcon = 'arrow-left', children }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon={backIcon}
+          accessibilityLabel={backIcon === 'close' ? t('common.close') : t('common.back')}
+          onPress={() => onBack()}
+          style={styles.back}
+        />
+      )}
+      <View style={layout.fill}>
+        <Text role="heading" variant="screen" numberOfLines={2}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 64,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  back: { marginLeft: -spacing.gap },
+});

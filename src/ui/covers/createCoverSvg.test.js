@@ -1,0 +1,15 @@
+import { CATEGORIES } from '@embellie/domain/categories';
+
+import { createCoverSvg } from './createCoverSvg.js';
+
+test.each(CATEGORIES)('maps every colour of the %s cover to the palette', (category) => {
+  expect(createCoverSvg({ category, palette: 'dusk', gradientId: 'g' })).not.toContain('undefined');
+});
+
+test('varies a category into eight covers by seed', () => {
+  const covers = Array.from({ length: 100 }, (_, index) =>
+    createCoverSvg({ category: 'lake', seed: `place-${index}`, gradientId: 'g' }),
+  );
+
+  expect(new Set(covers).size).toBe(8);
+});

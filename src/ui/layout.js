@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from './theme.js';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  page: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.page,
+  },
+});
