@@ -1,0 +1,36 @@
+import { FUNCTIONS_REGION } from '@embellie/domain/region';
+import { PROJECT_ID } from '../project.js';
+
+/** Returns the base URL of the selected backend's functions, without a trailing slash. */
+export function getFunctionsUrl() {
+  return `http://${process.env.FUNCTIONS_HOST}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
+}
+
+/**
+ * Calls a callable function, as `user` (from `createUser`) or signed out. It rejects with an error
+ * that has the function's `code` (such as `invalid-argument`), `message` and `details`.
+ */
+export async function callFunction(name, data, user) {
+  const response = await fetch(`${getFunctionsUrl()}/${name}`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(user && { Authorization: `Bearer ${user.idToken}` }),
+    },
+    body: JSON.stringify({ data: data ?? null }),
+  });
+  if (!response.headers.get('Content-Type')?.includes('json')) {
+    throw new Error(`${name} returned HTTP ${response.status}: ${await response.text()}`);
+  }
+  const { result, error } = await response.json();
+  if (!error) return result;
+  const code = error.status.toLowerCase().replaceAll('_', '-');
+  throw Object.assign(new Error(error.message), { code, details: error.details });
+}
+
+/** Runs an `onSchedule` function once; the emulator has no scheduler. */
+export async function runScheduledFunction(name) {
+  const response = await fetch(`${getFunctionsUrl()}/${name}-0`, { method: 'POST' });
+  const body = await response.text();
+  if (!response.ok) throw new Error(`${name} returned HTTP ${response.status}: ${body}`);
+}

@@ -1,0 +1,66 @@
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+import { execa } from 'execa';
+import { UsageError } from '../UsageError.js';
+
+const STOP_TIMEOUT_MS = 120_000;
+const REPORTED_LINE_COUNT = 30;
+
+function signalProcessGroup(pid, signal) {
+  try {
+    process.kill(-pid, signal);
+  } catch (error) {
+    // Linux reports an empty group as ESRCH; macOS reports a group of zombies as EPERM.
+    if (error.code !== 'ESRCH' && error.code !== 'EPERM') throw error;
+  }
+}
+
+/**
+ * Starts a server process, resolves once its output matches `readyPattern`, and stops it with its
+ * descendants when `scope` ends. The command fails if the process exits earlier.
+ */
+export function startProcess(scope, { name, command, readyPattern, onLine, ...options }) {
+  // In its own process group, it does not receive the terminal's Ctrl-C in addition to ours: a
+  // second signal makes the Firebase CLI exit without saving data or stopping Java.
+  const subprocess = execa(command[0], command.slice(1), {
+    detached: true,
+    stdin: 'ignore',
+    all: true,
+    buffer: false,
+    reject: false,
+    ...options,
+  });
+  const exit = new Promise((resolve) => subprocess.once('exit', resolve).once('error', resolve));
+  const recentLines = [];
+
+  scope.defer(async () => {
+    subprocess.kill('SIGINT');
+    const timer = setTimeout(() => subprocess.kill('SIGKILL'), STOP_TIMEOUT_MS);
+    await exit;
+    clearTimeout(timer);
+    signalProcessGroup(subprocess.pid, 'SIGKILL');
+  });
+  exit.then((status) => {
+    scope.fail(new UsageError(`${recentLines.join('\n')}\n${name} exited with status ${status}.`));
+  });
+
+  return new Promise((resolve) => {
+    createInterface({ input: subprocess.all }).on('line', (styledLine) => {
+      const line = stripVTControlCharacters(styledLine);
+      recentLines.push(line);
+      if (recentLines.length > REPORTED_LINE_COUNT) recentLines.shift();
+      onLine?.(line);
+      if (readyPattern.test(line)) resolve();
+    });
+  });
+}
+
+/** Runs a process to completion and returns its result. It is stopped if `scope` ends first. */
+export function runProcess(scope, command, options) {
+  const subprocess = execa(command[0], command.slice(1), { reject: false, ...options });
+  scope.defer(async () => {
+    subprocess.kill();
+    await subprocess;
+  });
+  return subprocess;
+}

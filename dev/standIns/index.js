@@ -1,0 +1,8 @@
+/**
+ * The local HTTP servers that replace the services which the functions call. Each entry has:
+ * - `name`: its key in dev/ports.js;
+ * - `createHandler()`: returns its `(request, response)` listener;
+ * - `getSettings(url)`: returns the environment variables that point the functions at it;
+ * - `secrets` (optional): constant values for the functions' secrets.
+ */
+export const STAND_INS = [];

@@ -1,0 +1,52 @@
+// `npm test`: starts what the selected test files need, then runs Jest with the given arguments.
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { getWorkingDirectory, selectBackend, startBackend } from '../dev/backend/startBackend.js';
+import { getPorts } from '../dev/ports.js';
+import { isPortFree } from '../dev/processes/prerequisites.js';
+import { runCommand } from '../dev/processes/runCommand.js';
+import { runProcess } from '../dev/processes/startProcess.js';
+import { ROOT_DIRECTORY } from '../dev/project.js';
+import { UsageError } from '../dev/UsageError.js';
+
+const REUSE_OPTION = '--reuse-backend';
+const WORKER_OPTION_PATTERN = /^(-i$|-w|--runInBand|--maxWorkers)/;
+// Each worker holds a React Native module graph, and all of them share one set of emulators.
+const MAX_WORKER_COUNT = 4;
+const JEST_OPTIONS = { cwd: ROOT_DIRECTORY, preferLocal: true };
+
+/** Lists the test files that `jestArguments` select, relative to the repository. */
+async function listTestFiles(scope, jestArguments) {
+  const command = ['jest', ...jestArguments, '--listTests', '--no-watch', '--no-watchAll'];
+  const { stdout } = await runProcess(scope, command, JEST_OPTIONS);
+  return stdout.split('\n').map((filePath) => path.relative(ROOT_DIRECTORY, filePath));
+}
+
+function listWorkerArguments(jestArguments) {
+  if (jestArguments.some((argument) => WORKER_OPTION_PATTERN.test(argument))) return [];
+  return [`--maxWorkers=${Math.min(MAX_WORKER_COUNT, availableParallelism())}`];
+}
+
+async function assertBackendRunning() {
+  const port = getPorts('test').functions;
+  if (await isPortFree(port)) {
+    throw new UsageError(`No test backend is on port ${port}. Run "npm run test:backend" first.`);
+  }
+}
+
+await runCommand(async (scope) => {
+  const jestArguments = process.argv.slice(2).filter((argument) => argument !== REUSE_OPTION);
+  const testFiles = await listTestFiles(scope, jestArguments);
+
+  selectBackend('test');
+  if (process.argv.includes(REUSE_OPTION)) {
+    await assertBackendRunning();
+  } else if (testFiles.some((file) => file.startsWith('test/'))) {
+    console.log(`Starting the test backend (logs in ${getWorkingDirectory('test')})`);
+    await startBackend(scope, 'test');
+  }
+
+  const command = ['jest', ...listWorkerArguments(jestArguments), ...jestArguments];
+  const { exitCode } = await runProcess(scope, command, { ...JEST_OPTIONS, stdio: 'inherit' });
+  return exitCode ?? 1;
+});
