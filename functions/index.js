@@ -1,1 +1,2 @@
 // Each capability declares its functions and imports a handler only when it is first called.
+export { getTile } from './tiles/index.js';
