@@ -108,7 +108,7 @@ export default defineConfig([
     [DEVELOPMENT_IMPORTS, SERVER_IMPORTS, PLATFORM_IMPORTS, FIREBASE_IMPORTS],
     ['src/platform/**'],
   ),
-  restrictImports(['src/*/services/**'], [DEVELOPMENT_IMPORTS, SERVER_IMPORTS, PLATFORM_IMPORTS]),
+  restrictImports(['src/**/services/**'], [DEVELOPMENT_IMPORTS, SERVER_IMPORTS, PLATFORM_IMPORTS]),
   restrictImports(['functions/**', 'importer/**'], [DEVELOPMENT_IMPORTS, APP_IMPORTS]),
   restrictImports(['functions/domain/**'], [DEVELOPMENT_IMPORTS, APP_IMPORTS, IO_IMPORTS]),
 ]);

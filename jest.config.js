@@ -59,7 +59,7 @@ export default {
     {
       ...nodeProject,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,functions,importer,dev}/**/[a-z]*.test.js'],
+      testMatch: ['<rootDir>/{src,functions,importer,dev,config}/**/[a-z]*.test.js'],
     },
     {
       ...nodeProject,
