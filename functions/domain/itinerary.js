@@ -1,17 +1,17 @@
 import { isOutdoorCategory } from './categories.js';
 import { computeDistanceKm } from './geo.js';
 import { groupStops } from './planner/groupStops.js';
-import { getPopularity, isPlannable, isTrail, isWetDay, STOPS_PER_DAY } from './planner/score.js';
+import { getPopularity, isPlannable, isTrail, STOPS_PER_DAY } from './planner/score.js';
 import { selectStops } from './planner/selectStops.js';
+import { isHeavyRainExpected } from './weather.js';
 
 export {
-  computeDayScore,
   computeStopScore,
   computeSuitability,
   isPlannable,
-  isWetDay,
   MAX_TRAIL_DURATION_MIN,
   STOPS_PER_DAY,
+  sumStopScores,
 } from './planner/score.js';
 
 /** Sorts by falling popularity, then by distance and id, so that the input order has no effect. */
@@ -78,8 +78,8 @@ export function planItinerary({ destination, dates, candidates, forecastDays }) 
     weather: findWeatherDay(forecastDays, date),
     places: [],
   }));
-  const dryDays = days.filter((day) => !isWetDay(day.weather));
-  const wetDays = days.filter((day) => isWetDay(day.weather));
+  const dryDays = days.filter((day) => !isHeavyRainExpected(day.weather));
+  const wetDays = days.filter((day) => isHeavyRainExpected(day.weather));
 
   const ranked = rankCandidates(candidates, destination);
   const rankings = {

@@ -1,16 +1,16 @@
 // Applies the planner to a stored trip. Days before `today` never change.
 import { computeDistanceKm } from './geo.js';
 import {
-  computeDayScore,
   computeStopScore,
   computeSuitability,
   findWeatherDay,
-  isWetDay,
   planItinerary,
   STOPS_PER_DAY,
+  sumStopScores,
 } from './itinerary.js';
 import { countElapsedDays, getTripDestination, listTripDates } from './trip.js';
 import { arrangeDays, groupStopsByDay } from './tripStops.js';
+import { isHeavyRainExpected } from './weather.js';
 
 /** A rearrangement is offered when it raises the score of the two days by at least this share. */
 const MIN_REARRANGEMENT_GAIN = 0.1;
@@ -56,8 +56,8 @@ export function planTrip(trip, { candidates, forecastDays, today }) {
 }
 
 const listPlaces = (days) => days.flatMap((day) => day.places);
-const sumScores = (days) =>
-  days.reduce((sum, day) => sum + computeDayScore(day.places, day.weather), 0);
+const sumDayScores = (days) =>
+  days.reduce((sum, day) => sum + sumStopScores(day.places, day.weather), 0);
 
 const REARRANGEMENTS = {
   swap: (trip, [wetDay, dryDay]) => [
@@ -69,11 +69,11 @@ const REARRANGEMENTS = {
 
 function evaluateRearrangement(trip, type, days) {
   const [wetDay, dryDay] = REARRANGEMENTS[type](trip, days);
-  const gain = sumScores([wetDay, dryDay]) - sumScores(days);
+  const gain = sumDayScores([wetDay, dryDay]) - sumDayScores(days);
   const isWorthOffering =
     listPlaces([wetDay, dryDay]).length === listPlaces(days).length &&
     gain > 0 &&
-    gain >= MIN_REARRANGEMENT_GAIN * sumScores(days);
+    gain >= MIN_REARRANGEMENT_GAIN * sumDayScores(days);
   return { type, wetDay, dryDay, gain, isWorthOffering };
 }
 
@@ -84,9 +84,9 @@ function evaluateRearrangement(trip, type, days) {
  */
 export function findRearrangement(trip, { forecastDays, today }) {
   const days = listRemainingDays(trip, forecastDays, today);
-  const wetDays = days.filter((day) => isWetDay(day.weather));
+  const wetDays = days.filter((day) => isHeavyRainExpected(day.weather));
   const dryDays = days.filter(
-    (day) => Number.isFinite(day.weather?.precipMm) && !isWetDay(day.weather),
+    (day) => Number.isFinite(day.weather?.precipMm) && !isHeavyRainExpected(day.weather),
   );
   const pairs = wetDays.flatMap((wetDay) => dryDays.map((dryDay) => [wetDay, dryDay]));
 

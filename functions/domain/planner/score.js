@@ -1,17 +1,12 @@
 import { isOutdoorCategory } from '../categories.js';
+import { isHeavyRainExpected } from '../weather.js';
 
 export const STOPS_PER_DAY = 4;
 export const MAX_TRAIL_DURATION_MIN = 8 * 60;
 export const WET_OUTDOOR_SUITABILITY = 0.3;
-const WET_DAY_THRESHOLD_MM = 5;
 
 /** Two scores that differ by less than this are equal; it absorbs floating-point rounding. */
 export const SCORE_TOLERANCE = 1e-9;
-
-/** A missing `weatherDay` or a null `precipMm` is unknown, and so not wet. */
-export function isWetDay(weatherDay) {
-  return weatherDay?.precipMm > WET_DAY_THRESHOLD_MM;
-}
 
 export function isTrail(place) {
   return place.category === 'trail';
@@ -26,13 +21,15 @@ export function getPopularity(place) {
 }
 
 export function computeSuitability(category, weatherDay) {
-  return isWetDay(weatherDay) && isOutdoorCategory(category) ? WET_OUTDOOR_SUITABILITY : 1;
+  return isHeavyRainExpected(weatherDay) && isOutdoorCategory(category)
+    ? WET_OUTDOOR_SUITABILITY
+    : 1;
 }
 
 export function computeStopScore(place, weatherDay) {
   return getPopularity(place) * computeSuitability(place.category, weatherDay);
 }
 
-export function computeDayScore(places, weatherDay) {
+export function sumStopScores(places, weatherDay) {
   return places.reduce((sum, place) => sum + computeStopScore(place, weatherDay), 0);
 }
