@@ -1,2 +1,3 @@
 // Each capability declares its functions and imports a handler only when it is first called.
 export { getTile } from './tiles/index.js';
+export { getClimate, getForecast } from './weather/index.js';

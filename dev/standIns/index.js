@@ -1,3 +1,5 @@
+import { createWeatherHandler } from './weather/createWeatherHandler.js';
+
 /**
  * The local HTTP servers that replace the services which the functions call. Each entry has:
  * - `name`: its key in dev/ports.js;
@@ -5,4 +7,14 @@
  * - `getSettings(url)`: returns the environment variables that point the functions at it;
  * - `secrets` (optional): constant values for the functions' secrets.
  */
-export const STAND_INS = [];
+export const STAND_INS = [
+  {
+    name: 'weather',
+    createHandler: createWeatherHandler,
+    getSettings: (url) => ({
+      FORECAST_API_URL: url,
+      ARCHIVE_API_URL: url,
+      WEATHER_DAILY_BUDGET: '10000000',
+    }),
+  },
+];
