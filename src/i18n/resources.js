@@ -1,9 +1,18 @@
+import aboutEn from './en/about.json';
+import accountEn from './en/account.json';
+import appEn from './en/app.json';
 import categoriesEn from './en/categories.json';
 import commonEn from './en/common.json';
+import aboutFr from './fr/about.json';
+import accountFr from './fr/account.json';
+import appFr from './fr/app.json';
 import categoriesFr from './fr/categories.json';
 import commonFr from './fr/common.json';
 
 const FEATURES = {
+  about: { en: aboutEn, fr: aboutFr },
+  account: { en: accountEn, fr: accountFr },
+  app: { en: appEn, fr: appFr },
   categories: { en: categoriesEn, fr: categoriesFr },
   common: { en: commonEn, fr: commonFr },
 };

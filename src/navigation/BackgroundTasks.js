@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { useUserDocumentSync } from '../account/hooks/useUserDocumentSync.js';
+import { watchSession } from '../account/services/session.js';
+import { useServices } from '../services/ServicesContext.js';
+import { startSync } from '../store/startSync.js';
+import { useDeepLinks } from './useDeepLinks.js';
+import { useNoticeToasts } from './useNoticeToasts.js';
+
+/** Runs the work that belongs to no screen. It mounts once navigation is ready. */
+export function BackgroundTasks() {
+  const store = useStore();
+  const services = useServices();
+
+  useEffect(() => watchSession(store, services), [store, services]);
+  useEffect(() => startSync(store, services), [store, services]);
+  useUserDocumentSync();
+  useNoticeToasts();
+  useDeepLinks();
+  return null;
+}

@@ -1,0 +1,57 @@
+import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
+
+const POSITION_TIMEOUT_MS = 12_000;
+const LAST_KNOWN_MAX_AGE_MS = 120_000;
+const WATCH_OPTIONS = { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 3 };
+
+const toPermission = ({ status, canAskAgain }) => ({ status, canAskAgain });
+
+function toFix({ coords, timestamp }) {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy,
+    // iOS reports an unknown course or speed as -1.
+    heading: coords.heading >= 0 ? coords.heading : null,
+    speedMps: coords.speed >= 0 ? coords.speed : null,
+    timestamp,
+  };
+}
+
+/** Returns an unsubscribe function that also works before `subscriptionPromise` resolves. */
+function toUnsubscribe(subscriptionPromise, onError) {
+  const settledPromise = subscriptionPromise.catch((error) => {
+    onError?.(error);
+  });
+  return () => {
+    settledPromise.then((subscription) => subscription?.remove());
+  };
+}
+
+export const location = {
+  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+
+  /** Rejects when location services are off or no fix arrives in time. */
+  async getPosition() {
+    const position =
+      (await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS })) ??
+      (await pTimeout(Location.getCurrentPositionAsync(), { milliseconds: POSITION_TIMEOUT_MS }));
+    return toFix(position);
+  },
+
+  watchPosition: (onFix, onError) =>
+    toUnsubscribe(
+      Location.watchPositionAsync(WATCH_OPTIONS, (position) => onFix(toFix(position)), onError),
+      onError,
+    ),
+
+  watchHeading: (onHeading, onError) =>
+    toUnsubscribe(
+      Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
+        onHeading(trueHeading >= 0 ? trueHeading : magHeading),
+      ),
+      onError,
+    ),
+};

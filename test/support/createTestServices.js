@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
+import { createEmulatorServices } from '../../dev/createEmulatorServices.js';
+import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
+import { createFakeConnectivity } from './createFakeConnectivity.js';
+import { createFakeLinking } from './createFakeLinking.js';
+import { createFakeMap } from './createFakeMap.js';
+import { createMemoryStorage } from './createMemoryStorage.js';
+
+const ANNECY = { lat: 45.8992, lon: 6.1294 };
+const openClients = [];
+
+const readPort = (variableName) => Number(process.env[variableName].split(':').at(-1));
+
+/** Returns the services of one simulated phone, connected to the test emulators. */
+export function createTestServices(overrides = {}) {
+  const emulatorServices = createEmulatorServices({
+    host: '127.0.0.1',
+    ports: {
+      auth: readPort('FIREBASE_AUTH_EMULATOR_HOST'),
+      firestore: readPort('FIRESTORE_EMULATOR_HOST'),
+      functions: readPort('FUNCTIONS_HOST'),
+    },
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+  });
+  openClients.push(emulatorServices.firebase);
+
+  return {
+    ...emulatorServices,
+    clock: { now: () => Date.now() },
+    connectivity: createFakeConnectivity(),
+    ids: { createUuid: randomUUID },
+    linking: createFakeLinking(),
+    locale: { language: 'en' },
+    location: createSimulatedLocation({ position: ANNECY }),
+    map: createFakeMap(),
+    storage: createMemoryStorage(),
+    ...overrides,
+  };
+}
+
+afterAll(async () => {
+  for (const { db } of openClients) {
+    await terminate(db);
+    await deleteApp(db.app);
+  }
+});

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { createUserWithEmailAndPassword, updateProfile } from 'firebase/auth';
+import { App } from '../../src/App.js';
+
+export const TEST_PASSWORD = 'test-password';
+
+export const createTestEmail = () => `${randomUUID()}@example.com`;
+
+/** Signs a new account in on `services`; call it before `renderApp`. Returns the Firebase user. */
+export async function signUpTestUser(services, displayName = 'Test account') {
+  const { auth } = services.firebase;
+  const { user } = await createUserWithEmailAndPassword(auth, createTestEmail(), TEST_PASSWORD);
+  await updateProfile(user, { displayName });
+  return user;
+}
+
+/** Starts the app and waits for its tab bar. */
+export async function renderApp(services) {
+  render(<App services={services} />);
+  await screen.findByLabelText(/^Profile?$/);
+}
+
+/** Starts the app again on the same storage and the same signed-in user. */
+export async function restartApp(services) {
+  screen.unmount();
+  await renderApp(services);
+}
+
+export async function openTab(label) {
+  await userEvent.press(await screen.findByLabelText(label));
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
