@@ -1,3 +1,4 @@
 // Each capability declares its functions and imports a handler only when it is first called.
 export { getTile } from './tiles/index.js';
 export { getClimate, getForecast } from './weather/index.js';
+export { cleanUpDeletedTrip } from './trips/index.js';

@@ -1,3 +1,5 @@
+import { declinedOffersSlice } from '../trips/store/declinedOffersSlice.js';
+import { tripsSlice } from '../trips/store/tripsSlice.js';
 import { connectivitySlice } from './connectivitySlice.js';
 import { noticesSlice } from './noticesSlice.js';
 import { sessionSlice } from './sessionSlice.js';
@@ -10,7 +12,7 @@ import { writeQueueSlice } from './writeQueueSlice.js';
 export const DEVICE_SLICES = [sessionSlice, settingsSlice];
 
 /** Persisted under the uid, and replaced when the account changes. */
-export const ACCOUNT_SLICES = [writeQueueSlice];
+export const ACCOUNT_SLICES = [writeQueueSlice, tripsSlice, declinedOffersSlice];
 
 /** Not persisted. */
 export const MEMORY_SLICES = [connectivitySlice, noticesSlice];
