@@ -1,6 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { formatTileKey, getAncestorTile } from '@embellie/domain/tiles';
+import {
+  formatTileKey,
+  getAncestorTile,
+  parseTileKey,
+  TILE_POINT_SIZE,
+} from '@embellie/domain/tiles';
 import GeoJsonVt from 'geojson-vt';
 import { LRUCache } from 'lru-cache';
 import { feature, mesh } from 'topojson-client';
@@ -8,7 +13,10 @@ import { CELL_EXTENT, createCell, STROKE_MARGIN_POINTS } from './cell.js';
 
 // Natural Earth has no detail beyond this zoom, so deeper tiles magnify these cells.
 const MAX_CELL_ZOOM = 7;
-const UNITS_PER_POINT = CELL_EXTENT / 256;
+const UNITS_PER_POINT = CELL_EXTENT / TILE_POINT_SIZE;
+
+const cells = new LRUCache({ max: 256, memoMethod: (key) => sliceCell(parseTileKey(key)) });
+let slicer;
 
 /** Removes the jumps at the antimeridian, and closes a ring around the South Pole at the pole. */
 function unwrapRing(ring) {
@@ -38,11 +46,10 @@ function listFeatures(topology) {
   ];
 }
 
-/** Loads the world's land and borders, and returns a function that gives the cell for a tile. */
-export async function loadBaseGeography() {
+function createSlicer() {
   const path = createRequire(import.meta.url).resolve('world-atlas/countries-10m.json');
-  const features = listFeatures(JSON.parse(await readFile(path, 'utf8')));
-  const slicer = new GeoJsonVt(
+  const features = listFeatures(JSON.parse(readFileSync(path, 'utf8')));
+  return new GeoJsonVt(
     { type: 'FeatureCollection', features },
     {
       maxZoom: MAX_CELL_ZOOM,
@@ -52,19 +59,18 @@ export async function loadBaseGeography() {
       tolerance: 0.4 * UNITS_PER_POINT,
     },
   );
-  const cells = new LRUCache({
-    max: 256,
-    memoMethod(key, staleCell, { context: cellTile }) {
-      const sliced = slicer.getTileRaw(cellTile.z, cellTile.x, cellTile.y)?.features ?? [];
-      return createCell(
-        cellTile,
-        sliced.map(({ tags, geometry }) => ({ kind: tags.kind, minZoom: 0, rings: geometry })),
-      );
-    },
-  });
+}
 
-  return function getBaseCell(tile) {
-    const cellTile = getAncestorTile(tile, Math.min(tile.z, MAX_CELL_ZOOM));
-    return cells.memo(formatTileKey(cellTile), { context: cellTile });
-  };
+function sliceCell(cellTile) {
+  slicer ??= createSlicer();
+  const features = slicer.getTileRaw(cellTile.z, cellTile.x, cellTile.y)?.features ?? [];
+  return createCell(
+    cellTile,
+    features.map(({ tags, geometry }) => ({ kind: tags.kind, minZoom: 0, rings: geometry })),
+  );
+}
+
+/** Returns the cell of Natural Earth land and borders that contains `tile`. */
+export function getBaseCell(tile) {
+  return cells.memo(formatTileKey(getAncestorTile(tile, Math.min(tile.z, MAX_CELL_ZOOM))));
 }

@@ -1,8 +1,15 @@
-import { TILE_PIXEL_SIZE, TILE_POINT_SIZE } from '@embellie/domain/tiles';
+import {
+  formatTileKey,
+  getAncestorTile,
+  TILE_PIXEL_SIZE,
+  TILE_POINT_SIZE,
+} from '@embellie/domain/tiles';
 import { createCanvas } from '@napi-rs/canvas';
-import { loadBaseGeography } from './baseGeography.js';
-import { loadBaseTowns } from './baseTowns.js';
+import { createCellReader } from '../datasets/cellReader.js';
+import { getBaseCell } from './baseGeography.js';
+import { listTownLabels } from './baseTowns.js';
 import { groupVisibleFeatures } from './cell.js';
+import { decodeMapCell, findCellLevel, MAP_LAYER } from './cellFormat.js';
 import { drawLabels } from './drawLabels.js';
 import { drawLayers } from './drawLayers.js';
 import { encodePng } from './encodePng.js';
@@ -10,31 +17,49 @@ import { LABEL_MARGIN_POINTS } from './placeLabels.js';
 import { COLORS } from './style.js';
 
 const PIXELS_PER_POINT = TILE_PIXEL_SIZE / TILE_POINT_SIZE;
+// A decoded cell takes about ten times its encoded size.
+const CELL_CACHE_BYTES = 24 * 1024 * 1024;
 
-/** Returns `renderTile(tile)`, which resolves to the tile's PNG bytes. */
-export async function createTileRenderer() {
-  const [getBaseCell, listTownLabels] = await Promise.all([loadBaseGeography(), loadBaseTowns()]);
+function listLabelCandidates(tile, cells) {
+  const tileSize = 2 ** -tile.z;
+  const center = { x: (tile.x + 0.5) * tileSize, y: (tile.y + 0.5) * tileSize };
+  const radius = (0.5 + LABEL_MARGIN_POINTS / TILE_POINT_SIZE) * tileSize;
+  return listTownLabels(center, radius).concat(...cells.map(({ labels }) => labels));
+}
 
-  function listLabelCandidates(tile, cells) {
-    const tileSize = 2 ** -tile.z;
-    const center = { x: (tile.x + 0.5) * tileSize, y: (tile.y + 0.5) * tileSize };
-    const radius = (0.5 + LABEL_MARGIN_POINTS / TILE_POINT_SIZE) * tileSize;
-    return listTownLabels(center, radius).concat(...cells.map(({ labels }) => labels));
+function drawTile(tile, cells) {
+  const canvas = createCanvas(TILE_PIXEL_SIZE, TILE_PIXEL_SIZE);
+  const context = canvas.getContext('2d');
+  context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
+  context.fillStyle = COLORS.water;
+  context.fillRect(0, 0, TILE_POINT_SIZE, TILE_POINT_SIZE);
+  const groups = new Map(cells.flatMap((cell) => [...groupVisibleFeatures(cell, tile)]));
+  drawLayers(context, groups, tile.z);
+  drawLabels(context, listLabelCandidates(tile, cells), tile);
+  return canvas.data();
+}
+
+/**
+ * Returns `renderTile(tile, version)`, which resolves to PNG bytes. It draws the map cells of the
+ * dataset `version` over the base map, or the base map alone if `version` is null.
+ */
+export function createTileRenderer(cellStore) {
+  const cellReader = createCellReader({
+    cellStore,
+    layer: MAP_LAYER,
+    maxBytes: CELL_CACHE_BYTES,
+    decode: decodeMapCell,
+  });
+
+  async function readMapCell(tile, version) {
+    const level = findCellLevel(tile.z);
+    if (!version || !level) return null;
+    return cellReader.readCell(version, formatTileKey(getAncestorTile(tile, level.zoom)));
   }
 
-  function drawTile(tile, cells) {
-    const canvas = createCanvas(TILE_PIXEL_SIZE, TILE_PIXEL_SIZE);
-    const context = canvas.getContext('2d');
-    context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
-    context.fillStyle = COLORS.water;
-    context.fillRect(0, 0, TILE_POINT_SIZE, TILE_POINT_SIZE);
-    const groups = new Map(cells.flatMap((cell) => [...groupVisibleFeatures(cell, tile)]));
-    drawLayers(context, groups, tile.z);
-    drawLabels(context, listLabelCandidates(tile, cells), tile);
-    return canvas.data();
-  }
-
-  return async function renderTile(tile) {
-    return encodePng(drawTile(tile, [getBaseCell(tile)]), TILE_PIXEL_SIZE);
+  return async function renderTile(tile, version) {
+    const mapCell = await readMapCell(tile, version);
+    const cells = mapCell ? [getBaseCell(tile), mapCell] : [getBaseCell(tile)];
+    return encodePng(drawTile(tile, cells), TILE_PIXEL_SIZE);
   };
 }

@@ -1,10 +1,8 @@
 import { isValidTile, MAX_TILE_ZOOM, parseTileKey } from '@embellie/domain/tiles';
-import { createTileRenderer } from './createTileRenderer.js';
+import { readDatasetVersion, renderTile } from './services.js';
 
 const TILE_PATH_PATTERN = /^\/(?:getTile\/)?(\d{1,2}\/\d{1,5}\/\d{1,5})\.png$/;
 const CACHE_CONTROL = 'public, max-age=3600, stale-while-revalidate=604800';
-
-let rendererPromise;
 
 export async function handleRequest(request, response) {
   const [, tileKey] = TILE_PATH_PATTERN.exec(request.path) ?? [];
@@ -15,8 +13,6 @@ export async function handleRequest(request, response) {
     response.status(400).type('text/plain').send(message);
     return;
   }
-  rendererPromise ??= createTileRenderer();
-  const renderTile = await rendererPromise;
-  const png = await renderTile(parseTileKey(tileKey));
+  const png = await renderTile(parseTileKey(tileKey), await readDatasetVersion());
   response.set('Cache-Control', CACHE_CONTROL).type('image/png').send(png);
 }

@@ -38,7 +38,7 @@ const MINOR_ROAD_WIDTHS = [[11, 0.7], [13, 1.3], [16, 7]]; // prettier-ignore
 const SERVICE_ROAD_WIDTHS = [[14, 1], [16, 3.5]]; // prettier-ignore
 const CASING_WIDTHS = [[11, 0.7], [13, 1], [16, 1.4]]; // prettier-ignore
 const PATH_WIDTHS = [[12, 0.6], [13, 0.8], [16, 1.4]]; // prettier-ignore
-const RIVER_WIDTHS = [[8, 0.7], [12, 1.6], [16, 6]]; // prettier-ignore
+const RIVER_WIDTHS = [[8, 1], [12, 2], [16, 7]]; // prettier-ignore
 const STREAM_WIDTHS = [[12, 0.6], [14, 0.9], [16, 1.8]]; // prettier-ignore
 const RAILWAY_WIDTHS = [[11, 0.6], [16, 1.6]]; // prettier-ignore
 const SHORE_WIDTHS = [[8, 0.5], [12, 1]]; // prettier-ignore
@@ -46,12 +46,13 @@ const SHORE_WIDTHS = [[8, 0.5], [12, 1]]; // prettier-ignore
 const ROADS = [
   { kind: 'serviceRoad', width: SERVICE_ROAD_WIDTHS, color: COLORS.road },
   { kind: 'minorRoad', width: MINOR_ROAD_WIDTHS, color: COLORS.road },
+  { kind: 'majorLink', width: MINOR_ROAD_WIDTHS, color: COLORS.majorRoad },
   { kind: 'secondaryRoad', width: SECONDARY_ROAD_WIDTHS, color: COLORS.road },
   { kind: 'majorRoad', width: MAJOR_ROAD_WIDTHS, color: COLORS.majorRoad },
 ];
 const ROAD_CASINGS = ROADS.map((road) => ({
   ...road,
-  color: road.kind === 'majorRoad' ? COLORS.majorRoadCasing : COLORS.roadCasing,
+  color: road.color === COLORS.majorRoad ? COLORS.majorRoadCasing : COLORS.roadCasing,
   extraWidth: CASING_WIDTHS,
 }));
 
@@ -76,11 +77,12 @@ export const LAYERS = [
   { kind: 'contour', color: COLORS.contour, opacity: 0.5, width: 0.5 },
   { kind: 'indexContour', color: COLORS.contour, opacity: 0.5, width: 1 },
   { kind: 'stream', color: COLORS.shore, width: STREAM_WIDTHS },
-  { kind: 'river', color: COLORS.shore, width: RIVER_WIDTHS },
+  { kind: 'river', color: COLORS.water, width: RIVER_WIDTHS },
   { kind: 'water', color: COLORS.shore, width: SHORE_WIDTHS, extraWidth: 0.5 },
   { kind: 'water', color: COLORS.water },
   { kind: 'coastline', color: COLORS.shore, width: SHORE_WIDTHS },
   { kind: 'baseBorder', color: COLORS.border, width: 1, dash: [4, 2], maxZoom: 10 },
+  { kind: 'border', color: COLORS.border, width: 1.2, dash: [6, 3] },
   { kind: 'building', color: COLORS.building },
   { kind: 'railway', color: COLORS.railway, width: RAILWAY_WIDTHS },
   { kind: 'path', color: COLORS.path, opacity: 0.7, width: PATH_WIDTHS, dash: [3, 2] },
