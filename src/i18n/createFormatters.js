@@ -31,6 +31,7 @@ function createQuantityFormatters(locale, t) {
   const getFormat = createFormatCache(Intl.NumberFormat, locale);
 
   function formatNumber(value, maximumFractionDigits = 0) {
+    if (!Number.isFinite(value)) return MISSING_VALUE;
     return getFormat({ maximumFractionDigits }).format(value);
   }
 

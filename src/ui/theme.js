@@ -56,7 +56,10 @@ export const radii = { badge: 8, control: 10, row: 12, card: 16, map: 20, round:
 export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 56;
 
-export const shadows = { floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' } };
+export const shadows = {
+  floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' },
+  marker: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.35)' },
+};
 
 // Each weight is its own family: Android does not select a loaded font by `fontWeight`.
 export const fonts = {

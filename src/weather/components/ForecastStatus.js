@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { ErrorState } from '../../ui/ErrorState.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+
+/** Says why the result of `useForecast` is old or missing; nothing when it is current. */
+export function ForecastStatus({ forecast }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { formatAge } = useFormatters();
+  const { days, fetchedAt, isError, isOffline, isStale, refetch } = forecast;
+
+  if (days.length > 0) {
+    if (!isOffline && !isStale) return null;
+    const age = formatAge(clock.now() - fetchedAt);
+    return <OfflineNotice message={t('weather.updated', { age })} />;
+  }
+  if (!isError && !isStale) return null;
+  return (
+    <ErrorState
+      isCompact
+      isOffline={isOffline}
+      title={isOffline ? t('weather.unavailableOffline') : t('weather.unavailable')}
+      message=""
+      onRetry={refetch}
+    />
+  );
+}
