@@ -95,6 +95,9 @@ export default defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          callees: {
+            exclude: ['t', '(.+\\.)?formatDate', '.+\\.(navigate|push|replace|includes)'],
+          },
           'jsx-attributes': {
             include: ['label', 'title', 'subtitle', 'message', 'placeholder', 'accessibilityLabel'],
           },

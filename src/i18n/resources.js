@@ -3,11 +3,15 @@ import accountEn from './en/account.json';
 import appEn from './en/app.json';
 import categoriesEn from './en/categories.json';
 import commonEn from './en/common.json';
+import mapEn from './en/map.json';
+import weatherEn from './en/weather.json';
 import aboutFr from './fr/about.json';
 import accountFr from './fr/account.json';
 import appFr from './fr/app.json';
 import categoriesFr from './fr/categories.json';
 import commonFr from './fr/common.json';
+import mapFr from './fr/map.json';
+import weatherFr from './fr/weather.json';
 
 const FEATURES = {
   about: { en: aboutEn, fr: aboutFr },
@@ -15,6 +19,8 @@ const FEATURES = {
   app: { en: appEn, fr: appFr },
   categories: { en: categoriesEn, fr: categoriesFr },
   common: { en: commonEn, fr: commonFr },
+  map: { en: mapEn, fr: mapFr },
+  weather: { en: weatherEn, fr: weatherFr },
 };
 
 function collectTranslations(language) {
