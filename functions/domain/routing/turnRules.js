@@ -1,0 +1,53 @@
+import { computeTurnAngle, getOppositeArc, readArcCoordinates, U_TURN_ANGLE } from './arcs.js';
+import { DECISECONDS_PER_SECOND, NODE_FLAGS } from './cellFormat.js';
+import { isSameCoordinate } from './geometry.js';
+
+export const U_TURN_COST = 120 * DECISECONDS_PER_SECOND;
+const RIGHT_ANGLE_TURN_COST = 5 * DECISECONDS_PER_SECOND;
+const MAX_FREE_TURN_ANGLE = 25;
+
+/** Returns the deciseconds that a car takes to turn by `angle` at a node; Infinity if it cannot. */
+export function computeTurnCost(angle, nodeFlags) {
+  const isJunction = (nodeFlags & NODE_FLAGS.carJunction) !== 0;
+  if (angle === U_TURN_ANGLE) return isJunction ? U_TURN_COST : Infinity;
+  if (!isJunction || Math.abs(angle) <= MAX_FREE_TURN_ANGLE) return 0;
+  return Math.round((Math.abs(angle) / 90) * RIGHT_ANGLE_TURN_COST);
+}
+
+/** Returns the turn from one `{ cell, arc }` to the next; they may be in different cells. */
+export function measureTurn(arrival, departure) {
+  return computeTurnAngle(
+    arrival.cell.arcBearings[getOppositeArc(arrival.arc)],
+    departure.cell.arcBearings[departure.arc],
+  );
+}
+
+/** Returns whether the path up to `label` ends with the coordinates `approach`. */
+function endsWithApproach(label, approach) {
+  let index = approach.length - 1;
+  for (let current = label; current !== null; current = current.parent) {
+    const coordinates = readArcCoordinates(current.cell, current.arc);
+    for (let position = coordinates.length - 2; position >= 0; position -= 1) {
+      if (!isSameCoordinate(coordinates[position], approach[index])) return false;
+      if (index === 0) return true;
+      index -= 1;
+    }
+  }
+  return false;
+}
+
+/**
+ * Returns whether a restriction at `node` forbids taking `arc` after the path up to `label`.
+ *
+ * A restriction is `{ approach, exit, isMandatory }`: the points that precede the node, back to
+ * the "from" way, and the point that follows it. Points hold in every cell and on every level.
+ */
+export function isTurnRestricted(label, cell, node, arc) {
+  const restrictions = cell.restrictions[node].filter(({ approach }) =>
+    endsWithApproach(label, approach),
+  );
+  if (restrictions.length === 0) return false;
+  const nextPoint = readArcCoordinates(cell, arc)[1];
+  const match = restrictions.find(({ exit }) => isSameCoordinate(exit, nextPoint));
+  return match ? !match.isMandatory : restrictions.some(({ isMandatory }) => isMandatory);
+}

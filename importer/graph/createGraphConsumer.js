@@ -1,0 +1,101 @@
+import { getCellKey, LEVELS, LOCAL_LEVEL } from '@embellie/domain/routing/cellGrid';
+import { decodeRouteGeometry, encodeRouteGeometry } from '@embellie/domain/routing/geometry';
+import { collectNodes, computeNodeFlags, getEndCoordinates, getNodeKey } from './cellNodes.js';
+import { contractEdges } from './contractEdges.js';
+import { encodeCell, listEdges } from './encodeCell.js';
+import { measureEdge } from './measureEdge.js';
+import { splitWay } from './splitWay.js';
+import { isCarRestriction, resolveRestrictions } from './turnRestrictions.js';
+import { createWayProfile } from './wayProfile.js';
+
+/**
+ * Builds the routing graph of an import. Ways are cut into edges and spilled by cell; `finish`
+ * then builds one cell at a time, level by level, so memory depends on the largest cell only.
+ */
+export function createGraphConsumer({ sampleElevation, createSpill, writeCell }) {
+  const spills = LEVELS.map((_, level) => ({
+    edges: createSpill(`graph-edges-${level}`),
+    nodes: createSpill(`graph-nodes-${level}`),
+  }));
+  const metadata = { edgeCount: 0, cellCount: 0, byteCount: 0 };
+
+  /** An edge that crosses a cell border is stored on both sides. */
+  function spillEdge(level, edge) {
+    const record = { ...edge, coordinates: encodeRouteGeometry(edge.coordinates) };
+    const cellKeys = new Set(getEndCoordinates(edge).map((end) => getCellKey(level, end)));
+    for (const cellKey of cellKeys) spills[level].edges.append(cellKey, record);
+  }
+
+  function spillNode(level, { coordinate, flags, restrictions }) {
+    spills[level].nodes.append(getCellKey(level, coordinate), { coordinate, flags, restrictions });
+  }
+
+  function readNodes(level, cellKey) {
+    const edges = spills[level].edges
+      .read(cellKey)
+      .map((record) => ({ ...record, coordinates: decodeRouteGeometry(record.coordinates) }))
+      .map((edge) => (level === LOCAL_LEVEL ? measureEdge(edge, sampleElevation) : edge));
+    const nodes = collectNodes(level, cellKey, edges);
+    for (const { coordinate, flags, restrictions } of spills[level].nodes.read(cellKey)) {
+      const node = nodes.get(getNodeKey(coordinate));
+      if (!node) continue;
+      node.flags |= flags;
+      node.restrictions.push(...restrictions);
+    }
+    return nodes;
+  }
+
+  /** Hands the major roads of a cell to the next level, each edge from the cell of its start. */
+  function promoteRoads(level, nodes) {
+    const isMajor = (edge) => edge.level > level;
+    const majorNodes = nodes.filter(
+      ({ isInner, arcs }) => isInner && arcs.some(({ edge }) => isMajor(edge)),
+    );
+    for (const node of majorNodes) spillNode(level + 1, node);
+    for (const edge of listEdges(majorNodes).filter(isMajor)) spillEdge(level + 1, edge);
+  }
+
+  async function buildCell(level, cellKey) {
+    const nodesByKey = readNodes(level, cellKey);
+    if (level === LOCAL_LEVEL) {
+      for (const node of nodesByKey.values()) node.flags = computeNodeFlags(node);
+    } else {
+      contractEdges(nodesByKey);
+    }
+    const nodes = [...nodesByKey.values()];
+    promoteRoads(level, nodes);
+    const bytes = encodeCell(level, nodes);
+    await writeCell(cellKey, bytes);
+    metadata.cellCount += 1;
+    metadata.byteCount += bytes.length;
+  }
+
+  const isRoutable = (tags) => createWayProfile(tags) !== null;
+
+  return {
+    isNetworkWay: isRoutable,
+    acceptsWay: isRoutable,
+    acceptsRelation: isCarRestriction,
+
+    onRelation(relation) {
+      for (const { node, ...restriction } of resolveRestrictions(relation)) {
+        spillNode(LOCAL_LEVEL, { coordinate: node, flags: 0, restrictions: [restriction] });
+      }
+    },
+
+    onWay(way) {
+      const profile = createWayProfile(way.tags);
+      for (const span of splitWay(way, profile)) {
+        spillEdge(LOCAL_LEVEL, { ...span, profile });
+        metadata.edgeCount += 1;
+      }
+    },
+
+    async finish() {
+      for (const [level, { edges }] of spills.entries()) {
+        for (const cellKey of edges.listKeys()) await buildCell(level, cellKey);
+      }
+      return metadata;
+    },
+  };
+}
