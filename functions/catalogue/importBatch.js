@@ -1,0 +1,124 @@
+import { isDeepStrictEqual } from 'node:util';
+import { computeDistanceKm } from '@embellie/domain/geo';
+import {
+  haveSimilarNames,
+  isSamePlace,
+  SAME_NAME_RADIUS_M,
+} from '@embellie/domain/search/similarNames';
+import { createPlaceBuffer } from './catalogueTransaction.js';
+import { writeIndexChanges } from './indexWriter.js';
+import { locatePlace } from './locatePlace.js';
+import { mergeRecord } from './mergeRecord.js';
+import { createEmptyPlace } from './placeDocument.js';
+import { computeSpatialChanges } from './placeEntries.js';
+import { sortByDistance } from './placeQueries.js';
+import { listIdentityUuids } from './recordIdentity.js';
+import { listItemsNear } from './spatialIndex.js';
+
+const ALIAS_COLLECTION = 'placeAliases';
+/** A record that renames a place and moves it further than this is another place. */
+const MAX_CORRECTION_DISTANCE_KM = 10;
+
+/** Returns a Map to the place id from each of `uuids` that is a known alias. */
+async function readAliases(database, transaction, uuids) {
+  const references = uuids.map((uuid) => database.collection(ALIAS_COLLECTION).doc(uuid));
+  const snapshots = await transaction.getAll(...references);
+  const aliases = snapshots.filter((snapshot) => snapshot.exists);
+  return new Map(aliases.map((snapshot) => [snapshot.id, snapshot.get('placeId')]));
+}
+
+/** Two ids of one source, or two Wikidata ids, are two places, however alike they look. */
+function hasOtherIdentity(place, { sourceName, sourceId, wikidataId }) {
+  if (wikidataId && place.wikidataId) return wikidataId !== place.wikidataId;
+  return Boolean(sourceId && place.sources?.some(({ name }) => name === sourceName));
+}
+
+/** Detects two files that have the same name and number their rows alike. */
+function isIdentityConflict(place, record) {
+  if (record.wikidataId && record.wikidataId === place.wikidataId) return false;
+  const isDistant = computeDistanceKm(place, record) > MAX_CORRECTION_DISTANCE_KM;
+  return isDistant && !haveSimilarNames(place, record);
+}
+
+function getOutcome(oldPlace, newPlace) {
+  if (!oldPlace) return 'created';
+  return isDeepStrictEqual(oldPlace, newPlace) ? 'unchanged' : 'updated';
+}
+
+async function findPlaceByUuid({ buffer, placeIdsByAlias }, uuid) {
+  return buffer.getPlace(placeIdsByAlias.get(uuid) ?? uuid);
+}
+
+async function findPlaceByIdentity(batch, uuids) {
+  const places = await Promise.all(uuids.map((uuid) => findPlaceByUuid(batch, uuid)));
+  return places.find(Boolean);
+}
+
+async function findPlaceByName({ buffer, placeIndex, createdPlaces }, record) {
+  const indexedPlaces = await listItemsNear(placeIndex, record, SAME_NAME_RADIUS_M / 1000);
+  const candidates = [
+    ...indexedPlaces,
+    ...createdPlaces.filter((place) => !hasOtherIdentity(place, record)),
+  ].filter((candidate) => isSamePlace(record, candidate));
+  for (const { id } of sortByDistance(candidates, record)) {
+    const place = await buffer.getPlace(id);
+    if (!hasOtherIdentity(place, record)) return place;
+  }
+  return undefined;
+}
+
+async function addAliases(batch, uuids, placeId) {
+  for (const uuid of uuids) {
+    if (await findPlaceByUuid(batch, uuid)) continue;
+    batch.placeIdsByAlias.set(uuid, placeId);
+    batch.newAliases.push({ uuid, placeId });
+  }
+}
+
+async function importRecord(batch, record, uuids) {
+  const identifiedPlace = await findPlaceByIdentity(batch, uuids);
+  if (identifiedPlace && isIdentityConflict(identifiedPlace, record)) {
+    return { placeId: identifiedPlace.id, outcome: 'conflict' };
+  }
+  const oldPlace = identifiedPlace ?? (await findPlaceByName(batch, record));
+  const basePlace = oldPlace ?? { ...createEmptyPlace(uuids.at(-1), batch.now), source: 'import' };
+  const mergedPlace = mergeRecord(basePlace, record);
+  const place = batch.buffer.setPlace(await locatePlace(batch.townIndex, mergedPlace));
+  if (!oldPlace) batch.createdPlaces.push(place);
+  await addAliases(batch, uuids, place.id);
+  return { placeId: place.id, outcome: getOutcome(oldPlace, place) };
+}
+
+/**
+ * Matches `records` with existing places and writes them and the place index in `transaction`.
+ * Returns one result per record, and the `{ before, after }` revisions for the name index.
+ */
+export async function importBatch({ transaction, placeIndex, townIndex, now }, records) {
+  const { database } = placeIndex;
+  const uuidLists = records.map(listIdentityUuids);
+  const allUuids = uuidLists.flat();
+  const buffer = createPlaceBuffer(database, transaction);
+  const placeIdsByAlias = await readAliases(database, transaction, allUuids);
+  await buffer.loadPlaces(allUuids.map((uuid) => placeIdsByAlias.get(uuid) ?? uuid));
+
+  const batch = {
+    buffer,
+    placeIndex,
+    townIndex,
+    now,
+    placeIdsByAlias,
+    newAliases: [],
+    createdPlaces: [],
+  };
+  const results = [];
+  for (const [index, record] of records.entries()) {
+    results.push(await importRecord(batch, record, uuidLists[index]));
+  }
+
+  const revisions = buffer.writePlaces();
+  for (const { uuid, placeId } of batch.newAliases) {
+    transaction.set(database.collection(ALIAS_COLLECTION).doc(uuid), { placeId });
+  }
+  await writeIndexChanges(transaction, placeIndex, computeSpatialChanges(revisions));
+  return { results, revisions };
+}

@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+import { listPrimaryNames } from '@embellie/domain/search/names';
+import { normalizeText } from '@embellie/domain/search/normalize';
+import { omitNullishFields } from './placeDocument.js';
+import { getSourceKey } from './recordIdentity.js';
+
+const MAX_ALTERNATE_NAMES = 8;
+
+function describeSource(record) {
+  const hash = createHash('sha256').update(JSON.stringify(record)).digest('hex').slice(0, 16);
+  const { sourceName: name, popularity } = record;
+  return omitNullishFields({ name, key: getSourceKey(record), hash, popularity });
+}
+
+function mergeTranslations(oldTranslations, newTranslations) {
+  const translations = { ...oldTranslations, ...newTranslations };
+  return Object.keys(translations).length > 0 ? translations : undefined;
+}
+
+/** Returns the names in `candidateNames` that `place` does not have yet, or undefined if none. */
+function selectAlternateNames(place, candidateNames) {
+  const knownNames = new Set(listPrimaryNames(place).map(normalizeText));
+  const alternateNames = [];
+  for (const name of candidateNames.filter(Boolean)) {
+    if (!knownNames.has(normalizeText(name))) alternateNames.push(name);
+    knownNames.add(normalizeText(name));
+  }
+  return alternateNames.length > 0 ? alternateNames.slice(0, MAX_ALTERNATE_NAMES) : undefined;
+}
+
+/** Returns the fields of `place` that a record must not overwrite. */
+function selectKeptFields(place, isFirstSource) {
+  if (place.source === 'user') {
+    const { name, category, lat, lon, description } = place;
+    return omitNullishFields({ name, category, lat, lon, description: description || undefined });
+  }
+  return isFirstSource || place.category === 'other' ? {} : { category: place.category };
+}
+
+/**
+ * Returns `place` updated with what `record` states. The place remembers a hash of each record and
+ * ignores one that it has already merged, so sources that disagree do not overwrite each other on
+ * every import. The name that another source replaces stays searchable as an alternate name.
+ */
+export function mergeRecord(place, record) {
+  const source = describeSource(record);
+  const sources = [...(place.sources ?? [])];
+  const knownIndex = sources.findIndex(({ name, key }) => name === source.name && key === source.key);
+  if (sources[knownIndex]?.hash === source.hash) return place;
+  sources[knownIndex === -1 ? sources.length : knownIndex] = source;
+
+  const isFirstSource = sources[0].name === source.name;
+  const { sourceName, sourceId, ...fields } = record;
+  const mergedPlace = {
+    ...place,
+    ...fields,
+    ...selectKeptFields(place, isFirstSource),
+    names: mergeTranslations(place.names, record.names),
+    descriptions: mergeTranslations(place.descriptions, record.descriptions),
+    sources,
+  };
+  const otherSourceNames = isFirstSource && place.source !== 'user' ? [] : [place.name, record.name];
+  const candidateNames = [otherSourceNames, place.alternateNames, record.alternateNames].flat();
+  return { ...mergedPlace, alternateNames: selectAlternateNames(mergedPlace, candidateNames) };
+}

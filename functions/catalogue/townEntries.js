@@ -1,0 +1,34 @@
+import { listPrimaryNames } from '@embellie/domain/search/names';
+import { TOWN_INDEX, TOWN_NAME_INDEX } from './indexNames.js';
+import { listNameKeys } from './nameIndex.js';
+import { createSpatialKey } from './spatialIndex.js';
+
+const MIN_PROMINENT_POPULATION = 20_000;
+
+/** Each entry carries one alternate name at most, as a capital can have a hundred. */
+function listNameEntries({ alternateNames = [], isDistrict, ...town }) {
+  const isProminent = town.population >= MIN_PROMINENT_POPULATION;
+  const alternateEntries = alternateNames.map((name) => [
+    listNameKeys(name, town.id, false)[0],
+    { ...town, alternateNames: [name] },
+  ]);
+  const primaryEntries = listPrimaryNames(town)
+    .flatMap((name) => listNameKeys(name, town.id, isProminent))
+    .map((key) => [key, town]);
+  return [...alternateEntries, ...primaryEntries];
+}
+
+function toSpatialEntry({ id, name, names, country, lat, lon, population }) {
+  return [createSpatialKey({ id, lat, lon }), { name, names, country, lat, lon, population }];
+}
+
+/**
+ * Returns `[indexName, valuesByKey]` for both town indexes. A town is `{ id, name, names?,
+ * alternateNames?, region, regionNames?, country, lat, lon, population, isDistrict? }`.
+ */
+export function buildTownIndexes(towns) {
+  return [
+    [TOWN_INDEX, new Map(towns.filter((town) => !town.isDistrict).map(toSpatialEntry))],
+    [TOWN_NAME_INDEX, new Map(towns.flatMap(listNameEntries))],
+  ];
+}

@@ -1,0 +1,38 @@
+// A hit is `{ item, sortValue }`. Hits are ordered by ascending `sortValue`, then by `item.id`.
+// A cursor names the last hit of a page, so a place published between two pages repeats no row.
+
+export const CURSOR_PATTERN = /^-?\d+(\.\d+)?(e[+-]\d+)?:[\w-]{1,200}$/;
+
+export function encodeCursor({ sortValue, item }) {
+  return `${sortValue}:${item.id}`;
+}
+
+function decodeCursor(cursor) {
+  const [sortValue, id] = cursor.split(':');
+  return { sortValue: Number(sortValue), item: { id } };
+}
+
+function compareHits(first, second) {
+  if (first.sortValue !== second.sortValue) return first.sortValue - second.sortValue;
+  if (first.item.id === second.item.id) return 0;
+  return first.item.id < second.item.id ? -1 : 1;
+}
+
+/** Returns the first `count` hits in order. It sorts only those, not all of `hits`. */
+export function selectFirstHits(hits, count) {
+  const sortValues = new Float64Array(hits.map((hit) => hit.sortValue)).sort();
+  const threshold = sortValues[count - 1] ?? Infinity;
+  return hits
+    .filter((hit) => hit.sortValue <= threshold)
+    .sort(compareHits)
+    .slice(0, count);
+}
+
+/** Returns the `limit` hits that follow `cursor`, and the cursor of the next page or null. */
+export function selectPage(hits, { cursor, limit }) {
+  const lastHit = cursor ? decodeCursor(cursor) : null;
+  const remainingHits = lastHit ? hits.filter((hit) => compareHits(hit, lastHit) > 0) : hits;
+  const pageHits = selectFirstHits(remainingHits, limit);
+  const hasNextPage = remainingHits.length > limit;
+  return { hits: pageHits, nextCursor: hasNextPage ? encodeCursor(pageHits.at(-1)) : null };
+}
