@@ -1,38 +1,29 @@
 // A spatial key starts with the quadkey of the item's map tile, so a tile is a key prefix.
 import { computeCircleBounds } from '@embellie/domain/geo';
-import { pointToTileFraction, tileToQuadkey } from '@mapbox/tilebelt';
+import { computeTileRange, countRangeTiles, listRangeTiles } from '@embellie/domain/tiles';
 import { listValues } from './indexReader.js';
 
 const KEY_ZOOM = 16;
-const MAX_TILE_COORDINATE = 2 ** KEY_ZOOM - 1;
-const MAX_MERCATOR_LAT = 85;
-const MAX_EAST_LON = 179.999999;
 /** More tiles fit a query more closely, but each costs a binary search. */
-const MAX_TILES_PER_SIDE = 6;
+const MAX_COVERING_TILE_COUNT = 25;
 
-function locateTile(lon, lat) {
-  const clampedLat = Math.min(MAX_MERCATOR_LAT, Math.max(-MAX_MERCATOR_LAT, lat));
-  const [x, y] = pointToTileFraction(Math.min(lon, MAX_EAST_LON), clampedLat, KEY_ZOOM);
-  return [Math.floor(x), Math.min(MAX_TILE_COORDINATE, Math.floor(y))];
+function toQuadkey({ z, x, y }) {
+  let quadkey = '';
+  for (let bit = z - 1; bit >= 0; bit -= 1) quadkey += ((x >> bit) & 1) + 2 * ((y >> bit) & 1);
+  return quadkey;
 }
 
 export function createSpatialKey({ id = '', lat, lon }) {
-  return tileToQuadkey([...locateTile(lon, lat), KEY_ZOOM]) + id;
+  const [tile] = listRangeTiles(computeTileRange([lon, lat, lon, lat], KEY_ZOOM));
+  return toQuadkey(tile) + id;
 }
 
-function listCoveringQuadkeys([west, south, east, north]) {
-  let corners = [...locateTile(west, north), ...locateTile(east, south)];
-  let zoom = KEY_ZOOM;
-  while (Math.max(corners[2] - corners[0], corners[3] - corners[1]) >= MAX_TILES_PER_SIDE) {
-    corners = corners.map((coordinate) => coordinate >> 1);
-    zoom -= 1;
+function listCoveringQuadkeys(bounds) {
+  let range = computeTileRange(bounds, KEY_ZOOM);
+  while (countRangeTiles(range) > MAX_COVERING_TILE_COUNT) {
+    range = computeTileRange(bounds, range.z - 1);
   }
-  const [minX, minY, maxX, maxY] = corners;
-  const quadkeys = [];
-  for (let x = minX; x <= maxX; x += 1) {
-    for (let y = minY; y <= maxY; y += 1) quadkeys.push(tileToQuadkey([x, y, zoom]));
-  }
-  return quadkeys;
+  return listRangeTiles(range).map(toQuadkey);
 }
 
 /** Returns the items in `bounds`, and some around it: the caller applies its exact test. */

@@ -1,0 +1,74 @@
+import { COUNTRY_CODES } from '@embellie/domain/countries';
+import { LANGUAGES } from '@embellie/domain/languages';
+import { findCountryCode } from '../../functions/catalogue/locatePlace.js';
+import {
+  isWikidataId,
+  parseCategory,
+  parseCountry,
+  parseDegrees,
+  parsePopularity,
+  parseWikidataId,
+  RowError,
+  splitCoordinates,
+} from './parseCells.js';
+
+const MAX_LENGTHS = { id: 200, name: 200, description: 2000 };
+
+function readText(row, field) {
+  const maxLength = MAX_LENGTHS[field.split('_')[0]];
+  if (row[field]?.length > maxLength) {
+    throw new RowError(`${field} is longer than ${maxLength} characters`, row[field]);
+  }
+  return row[field];
+}
+
+/** Returns `{ fr, en }` from the columns `<field>_fr` and `<field>_en`, or undefined if empty. */
+function readTranslations(row, field) {
+  const entries = LANGUAGES.map((language) => [language, readText(row, `${field}_${language}`)]);
+  const filledEntries = entries.filter(([, text]) => text);
+  return filledEntries.length > 0 ? Object.fromEntries(filledEntries) : undefined;
+}
+
+function readTexts(row) {
+  const names = readTranslations(row, 'name');
+  const descriptions = readTranslations(row, 'description');
+  const name = readText(row, 'name') ?? Object.values(names ?? {})[0];
+  if (!name) throw new RowError('name is empty');
+  const description = readText(row, 'description') ?? Object.values(descriptions ?? {})[0];
+  return { name, names, description, descriptions };
+}
+
+function readPosition(row) {
+  const hasPair = row.coordinates && !(row.lat && row.lon);
+  const [latText, lonText] = hasPair ? splitCoordinates(row.coordinates) : [row.lat, row.lon];
+  if (!latText || !lonText) throw new RowError('coordinates are missing');
+  const position = { lat: parseDegrees(latText, 'lat'), lon: parseDegrees(lonText, 'lon') };
+  if (position.lat === 0 && position.lon === 0) throw new RowError('coordinates are 0, 0');
+  return position;
+}
+
+function assertAxesAreInOrder({ lat, lon }, country) {
+  const expectedCountries = country ? [country] : COUNTRY_CODES;
+  if (expectedCountries.includes(findCountryCode({ lat, lon }))) return;
+  if (Math.abs(lon) <= 90 && expectedCountries.includes(findCountryCode({ lat: lon, lon: lat }))) {
+    throw new RowError('lat and lon are swapped', `${lat}, ${lon}`);
+  }
+}
+
+function readIdentifiers(row) {
+  const sourceId = readText(row, 'id');
+  if (row.wikidata_id) return { sourceId, wikidataId: parseWikidataId(row.wikidata_id) };
+  return { sourceId, wikidataId: isWikidataId(sourceId) ? sourceId : undefined };
+}
+
+/** Returns the import record of `row`, its non-empty cells by field, or throws a RowError. */
+export function parseRow(row, defaultCategory) {
+  const texts = readTexts(row);
+  const position = readPosition(row);
+  const category = row.category ? parseCategory(row.category) : defaultCategory;
+  if (!category) throw new RowError('category is empty and --category is not given');
+  const country = row.country && parseCountry(row.country);
+  assertAxesAreInOrder(position, country);
+  const popularity = row.popularity && parsePopularity(row.popularity);
+  return { ...readIdentifiers(row), ...texts, category, ...position, country, popularity };
+}
