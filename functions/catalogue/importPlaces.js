@@ -52,7 +52,7 @@ async function importRun(database, records, { now, onBatch }) {
     .sort((first, second) => compareKeys(first.key, second.key));
   const results = new Array(rows.length);
   const nameChanges = new Map();
-  for (let start = 0; start < rows.length; ) {
+  for (let start = 0; start < rows.length;) {
     const nextRows = rows.slice(start, start + MAX_BATCH_SIZE);
     const batch = await importLeadingRows(database, nextRows, now);
     batch.results.forEach((result, index) => {

@@ -119,7 +119,7 @@ export function countKeysPerTransaction(index, sortedKeys) {
 /** Applies any number of changes, in as many transactions as they need. */
 export async function applyIndexChanges(database, indexName, changes) {
   const keys = [...changes.keys()].sort(compareKeys);
-  for (let start = 0; start < keys.length; ) {
+  for (let start = 0; start < keys.length;) {
     const nextKeys = keys.slice(start, start + MAX_CHANGES_PER_TRANSACTION);
     start += await runIndexTransaction(database, [indexName], async (transaction, index) => {
       const batchKeys = nextKeys.slice(0, countKeysPerTransaction(index, nextKeys));

@@ -45,7 +45,9 @@ function selectKeptFields(place, isFirstSource) {
 export function mergeRecord(place, record) {
   const source = describeSource(record);
   const sources = [...(place.sources ?? [])];
-  const knownIndex = sources.findIndex(({ name, key }) => name === source.name && key === source.key);
+  const knownIndex = sources.findIndex(
+    ({ name, key }) => name === source.name && key === source.key,
+  );
   if (sources[knownIndex]?.hash === source.hash) return place;
   sources[knownIndex === -1 ? sources.length : knownIndex] = source;
 
@@ -59,7 +61,8 @@ export function mergeRecord(place, record) {
     descriptions: mergeTranslations(place.descriptions, record.descriptions),
     sources,
   };
-  const otherSourceNames = isFirstSource && place.source !== 'user' ? [] : [place.name, record.name];
+  const otherSourceNames =
+    isFirstSource && place.source !== 'user' ? [] : [place.name, record.name];
   const candidateNames = [otherSourceNames, place.alternateNames, record.alternateNames].flat();
   return { ...mergedPlace, alternateNames: selectAlternateNames(mergedPlace, candidateNames) };
 }

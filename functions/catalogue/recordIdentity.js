@@ -24,6 +24,7 @@ export function listIdentityUuids(record) {
   if (!wikidataId || sourceId !== wikidataId) {
     identifiers.push(['source', sourceName, getSourceKey(record)]);
   }
-  if (wikidataId) identifiers.push([category === 'trail' ? 'wikidataTrail' : 'wikidata', wikidataId]);
+  if (wikidataId)
+    identifiers.push([category === 'trail' ? 'wikidataTrail' : 'wikidata', wikidataId]);
   return identifiers.map((parts) => createNameUuid(JSON.stringify(parts), PLACE_NAMESPACE));
 }

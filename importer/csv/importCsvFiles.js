@@ -18,7 +18,11 @@ async function readCsvFile(path, options) {
 function describeImport({ path, rows, skippedRows, inferredCategory }, { results, counts }) {
   const conflictingRows = rows
     .filter((row, index) => results[index].outcome === 'conflict')
-    .map(({ rowNumber, record }) => ({ rowNumber, reason: CONFLICT_REASON, value: record.sourceId }));
+    .map(({ rowNumber, record }) => ({
+      rowNumber,
+      reason: CONFLICT_REASON,
+      value: record.sourceId,
+    }));
   const allSkippedRows = [...skippedRows, ...conflictingRows];
   return [
     `${basename(path)}: ${counts.created} created, ${counts.updated} updated, ` +

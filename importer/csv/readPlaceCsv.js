@@ -28,7 +28,9 @@ function findDominantCategory(rows) {
   if (rows.length < MIN_INFERENCE_ROW_COUNT) return undefined;
   const countsByCategory = new Map();
   for (const { fields } of rows) {
-    const category = splitWords(fields.name ?? '').map(getWordCategory).find(Boolean);
+    const category = splitWords(fields.name ?? '')
+      .map(getWordCategory)
+      .find(Boolean);
     if (category) countsByCategory.set(category, (countsByCategory.get(category) ?? 0) + 1);
   }
   const minCount = MIN_CATEGORY_NAME_SHARE * rows.length;
@@ -76,7 +78,9 @@ export function parsePlaceCsv(text, { sourceName, category, headersByField }) {
 export async function readPlaceCsv(path, { source, category, column, encoding = 'utf-8' } = {}) {
   try {
     if ((await stat(path)).size > MAX_FILE_SIZE_MB * 1_000_000) {
-      throw new ImportError(`the file exceeds ${MAX_FILE_SIZE_MB} MB. Split it, with one --source.`);
+      throw new ImportError(
+        `the file exceeds ${MAX_FILE_SIZE_MB} MB. Split it, with one --source.`,
+      );
     }
     const text = decodeText(await readFile(path), encoding);
     const sourceName = source ?? parsePath(path).name;
