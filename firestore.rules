@@ -41,6 +41,11 @@ service cloud.firestore {
         && hasValidProfile(request.resource.data);
     }
 
+    // Only the server writes places, and lists come from the search functions.
+    match /places/{placeId} {
+      allow get: if resource == null || resource.data.status == 'published';
+    }
+
     // Access is denied unless another rule allows it.
     match /{document=**} {
       allow read, write: if false;

@@ -3,3 +3,4 @@ export { getTile } from './tiles/index.js';
 export { getClimate, getForecast } from './weather/index.js';
 export { cleanUpDeletedTrip } from './trips/index.js';
 export { findRoute, measureRouteLegs } from './routing/index.js';
+export { listTripCandidates, searchPlaces, searchTowns } from './search/index.js';
