@@ -145,6 +145,10 @@ service cloud.firestore {
       allow update: if ownsStoredDocument() && isValidStop(request.resource.data);
     }
 
+    match /trails/{placeId} {
+      allow get: if true;
+    }
+
     // Access is denied unless another rule allows it.
     match /{document=**} {
       allow read, write: if false;

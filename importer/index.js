@@ -6,10 +6,14 @@ import { createProgress } from './createProgress.js';
 import { importCsvFiles } from './csv/importCsvFiles.js';
 import { parseColumnOption } from './csv/columns.js';
 import { ImportError } from './ImportError.js';
+import { GEODATA_EXTENSIONS, importGeodataFiles } from './osm/importGeodataFiles.js';
 import { importTowns } from './towns/importTowns.js';
 
 /** Each importer receives all of its files at once. They run in this order. */
-const IMPORTERS = [{ extensions: ['.csv', '.tsv'], importFiles: importCsvFiles }];
+const IMPORTERS = [
+  { extensions: GEODATA_EXTENSIONS, importFiles: importGeodataFiles },
+  { extensions: ['.csv', '.tsv'], importFiles: importCsvFiles },
+];
 const EXTENSIONS = IMPORTERS.flatMap(({ extensions }) => extensions);
 
 function hasExtension(path, extensions) {
@@ -32,7 +36,13 @@ async function runImport(paths, options) {
   }
   await Promise.all(paths.map(assertImportable));
   const { database, description } = await connectDatabase(options.project);
-  const context = { database, options, progress: createProgress(), log: console.log };
+  const context = {
+    database,
+    runPaths: paths,
+    options,
+    progress: createProgress(),
+    log: console.log,
+  };
   context.log(`Importing into ${description}.`);
   try {
     if (options.towns) context.log(`Towns: ${await importTowns(database)} imported.`);
@@ -47,10 +57,11 @@ async function runImport(paths, options) {
 }
 
 const program = new Command('npm run import --')
-  .description('Imports places and towns. See docs/data-import.md.')
+  .description('Imports places, towns, trails and map data. See docs/data-import.md.')
   .argument('[files...]', `files to import (${EXTENSIONS.join(', ')})`)
   .option('--project <id>', 'import into this Firebase project instead of the running emulators')
   .option('--towns', 'import the GeoNames towns of the covered countries first')
+  .option('--replace', 'allow the run to drop extracts that the active map and roads include')
   .optionsGroup('CSV options:')
   .addOption(
     new Option('--category <category>', 'category of the rows that have none').choices(CATEGORIES),

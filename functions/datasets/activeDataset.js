@@ -19,9 +19,19 @@ export function createActiveDatasetReader(database) {
   return async () => (await cache.fetch(ACTIVE_DATASET_PATH)).dataset;
 }
 
-/** Makes `dataset` the one that the functions serve, in one write. */
-export async function activateDataset(database, { version, extracts, layers }, activatedAt) {
-  // Layer metadata is stored as JSON text because Firestore rejects nested arrays.
-  const pointer = { version, extracts, layers: JSON.stringify(layers), activatedAt };
-  await database.doc(ACTIVE_DATASET_PATH).set(pointer);
+/**
+ * Makes `dataset` the one that the functions serve, in one write.
+ *
+ * @param replacedVersion the version that was active when the import began, if any.
+ * @returns false, having changed nothing, if another import has activated a version since.
+ */
+export function activateDataset(database, dataset, { replacedVersion, activatedAt }) {
+  const { version, extracts, layers } = dataset;
+  const reference = database.doc(ACTIVE_DATASET_PATH);
+  return database.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('version') !== replacedVersion) return false;
+    // Layer metadata is stored as JSON text because Firestore rejects nested arrays.
+    transaction.set(reference, { version, extracts, layers: JSON.stringify(layers), activatedAt });
+    return true;
+  });
 }

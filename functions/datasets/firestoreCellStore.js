@@ -8,8 +8,8 @@ const MAX_BATCH_WRITES = 400;
  * Stores cells at `datasets/{version}/cells/{layer}:{key}:{part}`. A cell that overflows one
  * document is split into parts, and the first part gives their count.
  */
-export function createFirestoreCellStore(database) {
-  const datasets = database.collection('datasets');
+export function createFirestoreCellStore(database, collectionName = 'datasets') {
+  const datasets = database.collection(collectionName);
   const getPartReference = ({ version, layer, key }, partIndex) =>
     datasets.doc(`${version}/cells/${layer}:${encodeURIComponent(key)}:${partIndex}`);
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { ImportError } from '../ImportError.js';
 import { VOID_ELEVATION } from './fillVoids.js';
 
 const TILE_NAME_PATTERN = /([NS])(\d{2})([EW])(\d{3})/;
@@ -11,7 +12,9 @@ const MAX_TILE_BYTES = MAX_SIDE * MAX_SIDE * 2;
 export function parseHgtName(path) {
   const match = TILE_NAME_PATTERN.exec(basename(path).toUpperCase());
   if (!match) {
-    throw new Error(`${path} must be named after its south-west corner, such as N45E006.hgt.`);
+    throw new ImportError(
+      `${path} must be named after its south-west corner, such as N45E006.hgt.`,
+    );
   }
   const [name, latSign, lat, lonSign, lon] = match;
   return {
@@ -28,7 +31,7 @@ export function readHgtBytes(path) {
   try {
     return gunzipSync(bytes, { maxOutputLength: MAX_TILE_BYTES });
   } catch (cause) {
-    throw new Error(`${path} is truncated or corrupt (${cause.message}).`, { cause });
+    throw new ImportError(`${path} is truncated or corrupt (${cause.message}).`, { cause });
   }
 }
 
@@ -37,7 +40,7 @@ export function readHgtGrid(path) {
   const bytes = readHgtBytes(path);
   const side = Math.sqrt(bytes.length / 2);
   if (!Number.isInteger(side) || side < 2) {
-    throw new Error(
+    throw new ImportError(
       `${path} is truncated or is not an SRTM tile: ` +
         `${bytes.length} bytes do not make a square grid of 16-bit samples.`,
     );
@@ -47,7 +50,7 @@ export function readHgtGrid(path) {
     samples[index] = bytes.readInt16BE(index * 2);
   }
   if (samples.every((sample) => sample === VOID_ELEVATION)) {
-    throw new Error(`${path} contains no elevation: every sample is void.`);
+    throw new ImportError(`${path} contains no elevation: every sample is void.`);
   }
   return { side, samples };
 }

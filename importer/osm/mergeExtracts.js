@@ -1,4 +1,5 @@
 import { computeBounds } from '@embellie/domain/geo';
+import { ImportError } from '../ImportError.js';
 
 const TYPE_RANKS = { node: 0, way: 1, relation: 2 };
 
@@ -33,12 +34,12 @@ class ExtractCursor {
       this.index = 0;
       for (const element of value) this.#inspect(element);
     }
-    if (!this.#lastElement) throw new Error(`${this.label} contains no OpenStreetMap data.`);
+    if (!this.#lastElement) throw new ImportError(`${this.label} contains no OpenStreetMap data.`);
   }
 
   #inspect(element) {
     if (this.#lastElement && compareElements(this.#lastElement, element) >= 0) {
-      throw new Error(
+      throw new ImportError(
         `${this.label} is not sorted by type and id at ${element.type} ${element.id}. ` +
           'Sort it with `osmium sort`.',
       );

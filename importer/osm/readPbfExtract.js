@@ -3,6 +3,7 @@ import { open, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { pipeline } from 'node:stream';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import { ImportError } from '../ImportError.js';
 
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_SEARCH_BYTES = 32;
@@ -24,7 +25,9 @@ async function assertPbfSignature(path) {
   try {
     const { buffer } = await file.read(Buffer.alloc(SIGNATURE_SEARCH_BYTES));
     if (!buffer.includes(SIGNATURE)) {
-      throw new Error(`${path} is not an OpenStreetMap PBF file: it has no ${SIGNATURE} block.`);
+      throw new ImportError(
+        `${path} is not an OpenStreetMap PBF file: it has no ${SIGNATURE} block.`,
+      );
     }
   } finally {
     await file.close();
@@ -38,9 +41,12 @@ async function* readBlocks(path, fileStream) {
   try {
     yield* transform;
   } catch (cause) {
-    throw new Error(`${path} is truncated or corrupt (${cause.message}). Download it again.`, {
-      cause,
-    });
+    throw new ImportError(
+      `${path} is truncated or corrupt (${cause.message}). Download it again.`,
+      {
+        cause,
+      },
+    );
   }
 }
 

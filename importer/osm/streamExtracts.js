@@ -15,7 +15,7 @@ function dispatchRelation(record, store, consumers) {
   if (relationConsumers.length + areaConsumers.length === 0) return;
 
   const relation = store.resolveRelation(record);
-  for (const consumer of relationConsumers) consumer.onRelation(relation, store.resolveRelation);
+  for (const consumer of relationConsumers) consumer.onRelation(relation);
   const area = areaConsumers.length > 0 && assembleMultipolygon(relation);
   if (area) for (const consumer of areaConsumers) consumer.onArea(area);
 }
