@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { crc32, deflate } from 'node:zlib';
-import { getPaletteIndex, PALETTE } from './palette.js';
+import { PALETTE, quantizePixels } from './palette.js';
 
 const SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const BIT_DEPTH = 8;
@@ -20,17 +20,12 @@ function encodeChunk(type, data) {
 }
 
 /** Returns the rows of palette indexes, each after the zero byte that selects no PNG filter. */
-function createScanlines(rgbaPixels, size) {
+function createScanlines(rgbaBytes, size) {
+  const pixels = new Uint32Array(rgbaBytes.buffer, rgbaBytes.byteOffset, size * size);
   const scanlines = new Uint8Array(size * (size + 1));
   for (let row = 0; row < size; row += 1) {
-    for (let column = 0; column < size; column += 1) {
-      const offset = (row * size + column) * 4;
-      scanlines[row * (size + 1) + column + 1] = getPaletteIndex(
-        rgbaPixels[offset],
-        rgbaPixels[offset + 1],
-        rgbaPixels[offset + 2],
-      );
-    }
+    const rowPixels = pixels.subarray(row * size, (row + 1) * size);
+    quantizePixels(rowPixels, scanlines.subarray(row * (size + 1) + 1));
   }
   return scanlines;
 }
@@ -39,13 +34,13 @@ function createScanlines(rgbaPixels, size) {
  * Encodes an opaque square image as a PNG with the map's fixed palette. The canvas encodes only
  * true colour, and sharp cannot be given a palette.
  */
-export async function encodePng(rgbaPixels, size) {
+export async function encodePng(rgbaBytes, size) {
   const format = Buffer.from([BIT_DEPTH, INDEXED_COLOR_TYPE, 0, 0, 0]);
   return Buffer.concat([
     SIGNATURE,
     encodeChunk('IHDR', Buffer.concat([encodeUint32(size), encodeUint32(size), format])),
     encodeChunk('PLTE', Buffer.from(PALETTE.flat())),
-    encodeChunk('IDAT', await deflateAsync(createScanlines(rgbaPixels, size))),
+    encodeChunk('IDAT', await deflateAsync(createScanlines(rgbaBytes, size))),
     encodeChunk('IEND', Buffer.alloc(0)),
   ]);
 }

@@ -60,8 +60,12 @@ function findNearestIndex(colorKey) {
   return distances.indexOf(Math.min(...distances));
 }
 
-export function getPaletteIndex(red, green, blue) {
-  const colorKey = ((red >> 2) << 12) | ((green >> 2) << 6) | (blue >> 2);
-  if (indexesByColor[colorKey] < 0) indexesByColor[colorKey] = findNearestIndex(colorKey);
-  return indexesByColor[colorKey];
+/** Writes the palette index of each pixel, a little-endian RGBA word, to `indexes`. */
+export function quantizePixels(pixels, indexes) {
+  for (let offset = 0; offset < pixels.length; offset += 1) {
+    const pixel = pixels[offset];
+    const colorKey = ((pixel & 0xfc) << 10) | ((pixel & 0xfc00) >> 4) | ((pixel & 0xfc0000) >> 18);
+    if (indexesByColor[colorKey] < 0) indexesByColor[colorKey] = findNearestIndex(colorKey);
+    indexes[offset] = indexesByColor[colorKey];
+  }
 }
