@@ -3,11 +3,12 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { getWorkingDirectory, selectBackend, startBackend } from '../dev/backend/startBackend.js';
 import { getPorts } from '../dev/ports.js';
-import { isPortFree } from '../dev/processes/prerequisites.js';
+import { serveStaticPreview } from '../dev/preview/bundlers.js';
+import { findChromium } from '../dev/preview/chromium.js';
+import { assertServerRunning } from '../dev/processes/prerequisites.js';
 import { runCommand } from '../dev/processes/runCommand.js';
 import { runProcess } from '../dev/processes/startProcess.js';
 import { ROOT_DIRECTORY } from '../dev/project.js';
-import { UsageError } from '../dev/UsageError.js';
 
 const REUSE_OPTION = '--reuse-backend';
 const WORKER_OPTION_PATTERN = /^(-i$|-w|--runInBand|--maxWorkers)/;
@@ -27,24 +28,27 @@ function listWorkerArguments(jestArguments) {
   return [`--maxWorkers=${Math.min(MAX_WORKER_COUNT, availableParallelism())}`];
 }
 
-async function assertBackendRunning() {
-  const port = getPorts('test').functions;
-  if (await isPortFree(port)) {
-    throw new UsageError(`No test backend is on port ${port}. Run "npm run test:backend" first.`);
+async function prepareBackend(scope, testFiles) {
+  selectBackend('test');
+  if (process.argv.includes(REUSE_OPTION)) {
+    await assertServerRunning(getPorts('test').functions, 'npm run test:backend');
+  } else if (testFiles.some((file) => file.startsWith('test/'))) {
+    console.log(`Starting the test backend (logs in ${getWorkingDirectory('test')})`);
+    await startBackend(scope, 'test');
   }
+}
+
+async function preparePreview(scope, testFiles) {
+  if (!testFiles.some((file) => file.startsWith('test/browser/'))) return;
+  await findChromium();
+  console.log('Bundling the browser preview');
+  process.env.PREVIEW_URL = await serveStaticPreview(scope, 'test');
 }
 
 await runCommand(async (scope) => {
   const jestArguments = process.argv.slice(2).filter((argument) => argument !== REUSE_OPTION);
   const testFiles = await listTestFiles(scope, jestArguments);
-
-  selectBackend('test');
-  if (process.argv.includes(REUSE_OPTION)) {
-    await assertBackendRunning();
-  } else if (testFiles.some((file) => file.startsWith('test/'))) {
-    console.log(`Starting the test backend (logs in ${getWorkingDirectory('test')})`);
-    await startBackend(scope, 'test');
-  }
+  await Promise.all([prepareBackend(scope, testFiles), preparePreview(scope, testFiles)]);
 
   const command = ['jest', ...listWorkerArguments(jestArguments), ...jestArguments];
   const { exitCode } = await runProcess(scope, command, { ...JEST_OPTIONS, stdio: 'inherit' });

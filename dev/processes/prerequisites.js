@@ -17,7 +17,7 @@ export async function assertEmulatorsInstalled() {
   }
 }
 
-export async function isPortFree(port) {
+async function isPortFree(port) {
   const server = createServer().listen(port, LOOPBACK_HOST);
   try {
     await once(server, 'listening');
@@ -37,5 +37,12 @@ export async function assertPortsFree(ports, names) {
         `Port ${ports[name]} (${name}) is in use. Stop the process that holds it, or move every port with EMBELLIE_PORT_OFFSET (a multiple of 100).`,
       );
     }
+  }
+}
+
+/** Throws unless a server holds `port`; `startCommand` is the command that starts it. */
+export async function assertServerRunning(port, startCommand) {
+  if (await isPortFree(port)) {
+    throw new UsageError(`Nothing is listening on port ${port}. Run "${startCommand}" first.`);
   }
 }

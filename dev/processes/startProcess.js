@@ -32,19 +32,7 @@ export function startProcess(scope, { name, command, readyPattern, onLine, ...op
   });
   const exit = new Promise((resolve) => subprocess.once('exit', resolve).once('error', resolve));
   const recentLines = [];
-
-  scope.defer(async () => {
-    subprocess.kill('SIGINT');
-    const timer = setTimeout(() => subprocess.kill('SIGKILL'), STOP_TIMEOUT_MS);
-    await exit;
-    clearTimeout(timer);
-    signalProcessGroup(subprocess.pid, 'SIGKILL');
-  });
-  exit.then((status) => {
-    scope.fail(new UsageError(`${recentLines.join('\n')}\n${name} exited with status ${status}.`));
-  });
-
-  return new Promise((resolve) => {
+  const ready = new Promise((resolve) => {
     createInterface({ input: subprocess.all }).on('line', (styledLine) => {
       const line = stripVTControlCharacters(styledLine);
       recentLines.push(line);
@@ -53,11 +41,29 @@ export function startProcess(scope, { name, command, readyPattern, onLine, ...op
       if (readyPattern.test(line)) resolve();
     });
   });
+
+  exit.then((status) => {
+    scope.fail(new UsageError(`${recentLines.join('\n')}\n${name} exited with status ${status}.`));
+  });
+  scope.defer(async () => {
+    const timer = setTimeout(() => subprocess.kill('SIGKILL'), STOP_TIMEOUT_MS);
+    // Stopped during its start, the Firebase CLI would overwrite the saved data with a part of it.
+    await Promise.race([ready, exit]);
+    subprocess.kill('SIGINT');
+    await exit;
+    clearTimeout(timer);
+    signalProcessGroup(subprocess.pid, 'SIGKILL');
+  });
+  return ready;
 }
 
 /** Runs a process to completion and returns its result. It is stopped if `scope` ends first. */
 export function runProcess(scope, command, options) {
-  const subprocess = execa(command[0], command.slice(1), { reject: false, ...options });
+  const subprocess = execa(command[0], command.slice(1), {
+    reject: false,
+    forceKillAfterDelay: STOP_TIMEOUT_MS,
+    ...options,
+  });
   scope.defer(async () => {
     subprocess.kill();
     await subprocess;
