@@ -18,7 +18,7 @@ export function computeSignedArea(ring) {
 }
 
 /** Lists the longitudes at which the closed `ring` crosses the parallel `lat`. */
-function listCrossings(ring, lat) {
+export function listCrossings(ring, lat) {
   const longitudes = [];
   for (let index = 1; index < ring.length; index += 1) {
     const from = ring[index - 1];

@@ -15,6 +15,7 @@ const COLUMNS = {
   country: 8,
   regionCode: 10,
   population: 14,
+  ele: 16,
 };
 /** The alternate names of smaller towns are mostly transliterations and former names. */
 const MIN_ALTERNATE_NAME_POPULATION = 10_000;
@@ -40,6 +41,7 @@ function parseTown(line, regionsByCode) {
     country,
     lat: Number(read('lat')),
     lon: Number(read('lon')),
+    ele: Number(read('ele')),
     population,
     // GeoNames lists numbered districts, such as "Lyon 03", as towns.
     isDistrict: read('featureCode') === 'PPLX' || /\d/.test(name),
