@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../ui/Icon.js';
+import { IconText } from '../../ui/IconText.js';
+import { TEXT_HIT_SLOP } from '../../ui/TextLink.js';
+import { colors, spacing } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
+
+/** Names the centre of the search, and lets the user change it. */
+export function OriginButton({ origin, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <Touchable
+      accessibilityHint={t('explore.changeOrigin')}
+      hitSlop={TEXT_HIT_SLOP}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <IconText
+        icon="map-marker"
+        variant="label"
+        color={colors.link}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {t(`explore.origins.${origin.type}`, { name: origin.name })}
+      </IconText>
+      <Icon name="chevron-down" size={16} color={colors.link} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  label: { flexShrink: 1, marginLeft: -spacing.xxs },
+});

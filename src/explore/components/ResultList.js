@@ -1,0 +1,53 @@
+import { isFavourableDay } from '@embellie/domain/weather';
+import { useEffect, useRef } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+
+import { layout } from '../../ui/layout.js';
+import { colors, spacing } from '../../ui/theme.js';
+import { useTownSearch } from '../hooks/useTownSearch.js';
+import { ResultListFooter } from './ResultListFooter.js';
+import { ResultListHeader } from './ResultListHeader.js';
+import { ResultRow } from './ResultRow.js';
+
+const MAX_TOWN_COUNT = 3;
+
+const findFavourableDay = (days) => days.find(isFavourableDay);
+
+export function ResultList({ explore }) {
+  const { origin, filters, parameters, query, results, openPlace } = explore;
+  const towns = useTownSearch(query, origin.center).towns.slice(0, MAX_TOWN_COUNT);
+  const listRef = useRef(null);
+  const searchKey = JSON.stringify(parameters);
+  const selectDay = filters.favourableWeatherOnly ? findFavourableDay : undefined;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="explore-results"
+      data={results.places}
+      renderItem={({ item }) => (
+        <ResultRow place={item} selectDay={selectDay} onPress={openPlace} />
+      )}
+      ListHeaderComponent={<ResultListHeader explore={explore} towns={towns} />}
+      ListFooterComponent={<ResultListFooter explore={explore} hasTowns={towns.length > 0} />}
+      initialNumToRender={8}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => !results.error && results.loadMore()}
+      refreshControl={
+        <RefreshControl refreshing={false} tintColor={colors.muted} onRefresh={results.refetch} />
+      }
+      style={results.isReplacing && results.places.length > 0 && styles.outdated}
+      contentContainerStyle={[layout.page, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  outdated: { opacity: 0.6 },
+});

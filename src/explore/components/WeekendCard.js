@@ -1,0 +1,60 @@
+import { getLocalizedName } from '@embellie/domain/languages';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { PlaceCover } from '../../places/components/PlaceCover.js';
+import { Badge } from '../../ui/Badge.js';
+import { Card } from '../../ui/Card.js';
+import { layout } from '../../ui/layout.js';
+import { Rating } from '../../ui/Rating.js';
+import { Text } from '../../ui/Text.js';
+import { spacing } from '../../ui/theme.js';
+import { getConditionIcon } from '../../weather/conditionIcons.js';
+import { useAreaForecast } from '../../weather/hooks/useForecast.js';
+import { findBestWeekendDay } from '../weekend.js';
+
+export const WEEKEND_CARD_WIDTH = 164;
+
+export const WeekendCard = memo(function WeekendCard({ place, onPress }) {
+  const { t } = useTranslation();
+  const { formatDate, formatLength, formatTemperature, language } = useFormatters();
+  const day = findBestWeekendDay(useAreaForecast(place).days, place);
+  const distance = formatLength(place.distanceKm * 1000);
+  const hasRating = place.ratingCount > 0;
+
+  return (
+    <Card isPadded={false} onPress={() => onPress(place)} style={styles.card}>
+      <View>
+        <PlaceCover place={place} style={styles.cover} />
+        {day && (
+          <Badge
+            tone="overlay"
+            {...getConditionIcon(day.code)}
+            label={`${formatDate(day.date, 'weekdayShort')} ${formatTemperature(day.tMax)}`}
+            style={styles.badge}
+          />
+        )}
+      </View>
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {getLocalizedName(place, language)}
+        </Text>
+        <View style={layout.row}>
+          <Text variant="secondary" numberOfLines={1} style={layout.fill}>
+            {hasRating ? distance : `${t(`categories.${place.category}`)} · ${distance}`}
+          </Text>
+          {hasRating && <Rating average={place.ratingAvg} />}
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { width: WEEKEND_CARD_WIDTH },
+  cover: { height: 100 },
+  badge: { position: 'absolute', bottom: spacing.sm - 2, left: spacing.sm - 2 },
+  text: { paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
+});

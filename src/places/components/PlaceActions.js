@@ -1,0 +1,6 @@
+import { Footer } from '../../ui/Footer.js';
+
+/** The fixed actions of Place Detail, with the main one last. */
+export function PlaceActions({ place }) {
+  return <Footer></Footer>;
+}

@@ -1,0 +1,37 @@
+import { computeDistanceKm } from '@embellie/domain/geo';
+import { getLocalizedName } from '@embellie/domain/languages';
+import { getLocalizedLocality } from '@embellie/domain/search/placeSummary';
+import { StyleSheet, View } from 'react-native';
+
+import { useUserPosition } from '../../explore/hooks/useUserPosition.js';
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { layout } from '../../ui/layout.js';
+import { Rating } from '../../ui/Rating.js';
+import { Text } from '../../ui/Text.js';
+import { spacing } from '../../ui/theme.js';
+import { PlaceCaption } from './PlaceCaption.js';
+
+export function PlaceHeading({ place }) {
+  const { language } = useFormatters();
+  const { position } = useUserPosition();
+
+  return (
+    <View style={styles.heading}>
+      <View style={layout.row}>
+        <Text role="heading" variant="screen" style={layout.fill}>
+          {getLocalizedName(place, language)}
+        </Text>
+        {place.ratingCount > 0 && <Rating average={place.ratingAvg} count={place.ratingCount} />}
+      </View>
+      <PlaceCaption
+        category={place.category}
+        locality={getLocalizedLocality(place, language)}
+        distanceKm={position && computeDistanceKm(position, place)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+});

@@ -1,0 +1,14 @@
+import { PlaceDescription } from './PlaceDescription.js';
+import { PlaceLocation } from './PlaceLocation.js';
+import { PlaceWeather } from './PlaceWeather.js';
+
+/** The body of Place Detail, in order. `place` is only a summary until its document has loaded. */
+export function PlaceSections({ place }) {
+  return (
+    <>
+      <PlaceWeather place={place} />
+      <PlaceDescription place={place} />
+      <PlaceLocation place={place} />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { readDocument } from '../../services/readFirestore.js';
+import { api } from '../../store/api.js';
+
+export const placesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getPlace: build.query({
+      query: (placeId) => ({
+        send: (services) => readDocument(services, `places/${placeId}`),
+        copyKey: `places/${placeId}`,
+      }),
+    }),
+  }),
+});
+
+export const { useGetPlaceQuery } = placesApi;
