@@ -3,14 +3,18 @@ import accountEn from './en/account.json';
 import appEn from './en/app.json';
 import categoriesEn from './en/categories.json';
 import commonEn from './en/common.json';
+import exploreEn from './en/explore.json';
 import mapEn from './en/map.json';
+import placesEn from './en/places.json';
 import weatherEn from './en/weather.json';
 import aboutFr from './fr/about.json';
 import accountFr from './fr/account.json';
 import appFr from './fr/app.json';
 import categoriesFr from './fr/categories.json';
 import commonFr from './fr/common.json';
+import exploreFr from './fr/explore.json';
 import mapFr from './fr/map.json';
+import placesFr from './fr/places.json';
 import weatherFr from './fr/weather.json';
 
 const FEATURES = {
@@ -19,7 +23,9 @@ const FEATURES = {
   app: { en: appEn, fr: appFr },
   categories: { en: categoriesEn, fr: categoriesFr },
   common: { en: commonEn, fr: commonFr },
+  explore: { en: exploreEn, fr: exploreFr },
   map: { en: mapEn, fr: mapFr },
+  places: { en: placesEn, fr: placesFr },
   weather: { en: weatherEn, fr: weatherFr },
 };
 

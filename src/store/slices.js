@@ -1,3 +1,4 @@
+import { exploreSlice } from '../explore/exploreSlice.js';
 import { mapSlice } from '../map/mapSlice.js';
 import { declinedOffersSlice } from '../trips/store/declinedOffersSlice.js';
 import { tripsSlice } from '../trips/store/tripsSlice.js';
@@ -10,7 +11,7 @@ import { writeQueueSlice } from './writeQueueSlice.js';
 // The state of a persisted slice is an object, and each of its keys is stored as one record.
 
 /** Persisted, and kept whoever is signed in. */
-export const DEVICE_SLICES = [sessionSlice, settingsSlice, mapSlice];
+export const DEVICE_SLICES = [sessionSlice, settingsSlice, mapSlice, exploreSlice];
 
 /** Persisted under the uid, and replaced when the account changes. */
 export const ACCOUNT_SLICES = [writeQueueSlice, tripsSlice, declinedOffersSlice];
