@@ -6,7 +6,7 @@ import { createSpatialKey } from './spatialIndex.js';
 const MIN_PROMINENT_POPULATION = 20_000;
 
 /** Each entry carries one alternate name at most, as a capital can have a hundred. */
-function listNameEntries({ alternateNames = [], isDistrict, ...town }) {
+function listNameEntries({ alternateNames = [], isDistrict, ele, ...town }) {
   const isProminent = town.population >= MIN_PROMINENT_POPULATION;
   const alternateEntries = alternateNames.map((name) => [
     listNameKeys(name, town.id, false)[0],
