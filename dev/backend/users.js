@@ -25,7 +25,7 @@ export async function fetchIdToken({ email, password }) {
  */
 export async function createUser({ claims, ...properties } = {}) {
   const account = {
-    email: `${randomUUID()}@example.com`,
+    email: `demo-${randomUUID().slice(0, 8)}@example.com`,
     password: randomUUID(),
     emailVerified: true,
     ...properties,

@@ -64,7 +64,15 @@ export async function serveStaticPreview(scope, setName) {
   const outputDirectory = path.join(getWorkingDirectory(setName), 'preview');
   const { failed, all } = await runProcess(
     scope,
-    ['expo', 'export', '--dev', '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
+    [
+      'expo',
+      'export',
+      '--dev',
+      '--no-minify',
+      '--platform=web',
+      `--output-dir=${outputDirectory}`,
+      'dev/browser',
+    ],
     { ...createExpoOptions(ports), all: true },
   );
   if (failed) throw new UsageError(`${all}\nThe browser preview failed to bundle.`);
