@@ -39,7 +39,7 @@ export function createTrailConsumer({ sampleElevation, createSpill, onTrail }) {
   const routesByElevationTile = createSpill();
   const routeHashes = new Set();
   const counts = { imported: 0, withElevation: 0, partial: 0 };
-  const skippedCounts = { unnamed: 0, incomplete: 0, duplicate: 0, tooShort: 0 };
+  const skippedCounts = { unnamed: 0, incomplete: 0, duplicate: 0, short: 0 };
 
   /** Keeps the route for `finish`, or returns the reason for skipping it. */
   function spillRoute({ id, tags, members }) {
@@ -56,7 +56,7 @@ export function createTrailConsumer({ sampleElevation, createSpill, onTrail }) {
     if (routeHashes.has(hash)) return 'duplicate';
     routeHashes.add(hash);
     const { segments, edges } = stitchRoute(ways);
-    if (edges.reduce((sum, { lengthM }) => sum + lengthM, 0) < MIN_LENGTH_M) return 'tooShort';
+    if (edges.reduce((sum, { lengthM }) => sum + lengthM, 0) < MIN_LENGTH_M) return 'short';
 
     const { lat, lon } = segments[0][0];
     const sacScales = [tags, ...edges.map((edge) => edge.tags)].map((each) => each.sac_scale);
