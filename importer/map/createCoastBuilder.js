@@ -1,3 +1,4 @@
+import { isInBounds } from '@embellie/domain/geo';
 import { formatTileKey, parseTileKey, projectToWorld } from '@embellie/domain/tiles';
 import { CELL_LEVELS, DETAIL_LEVEL } from '../../functions/tiles/cellFormat.js';
 import { closeCoastline, isRing, projectOnBoundary } from './closeCoastline.js';
@@ -11,6 +12,7 @@ import {
   intersectBoxes,
   joinLines,
   listCorners,
+  projectBounds,
   sliceIntoTiles,
   toPairs,
   toPoints,
@@ -31,6 +33,26 @@ function clipCoastline(lines, box) {
 function hasLooseEnd(line, box) {
   const ends = [line[0], line.at(-1)];
   return !isRing(line) && ends.some((end) => projectOnBoundary(end, box).distance > 0);
+}
+
+function computeNodeArea({ nodeBounds: [west, south, east, north] }) {
+  return (east - west) * (north - south);
+}
+
+/**
+ * Returns the boxes of the extracts that the coastline comes from, taking each way to come from the
+ * smallest extract that holds it. The box of any other extract says nothing about the sea.
+ */
+function listCoastalBoxes(extracts, wayStarts) {
+  const bySize = extracts.toSorted(
+    (first, second) => computeNodeArea(first) - computeNodeArea(second),
+  );
+  const sources = new Set(
+    wayStarts.map((start) => bySize.find(({ nodeBounds }) => isInBounds(start, nodeBounds))),
+  );
+  return extracts
+    .filter((extract) => sources.has(extract))
+    .map(({ bounds }) => projectBounds(bounds));
 }
 
 /** Returns the part of `box` that the extracts cover, or null. */
@@ -71,7 +93,10 @@ function listCoastFeatures(cellTile, nearbyLines, extractBoxes) {
 
 /** Turns coastline ways into patches of sea and land, one detail cell at a time. */
 export function createCoastBuilder(spill) {
+  const wayStarts = [];
+
   function addCoastline(coordinates) {
+    wayStarts.push(coordinates[0]);
     const line = coordinates.map(projectToWorld);
     const range = computeBoxRange(computeBox(line), DETAIL_LEVEL.zoom, NEIGHBORHOOD_MARGIN);
     for (const { tile, parts } of sliceIntoTiles([line], range, NEIGHBORHOOD_MARGIN, clipLines)) {
@@ -79,7 +104,8 @@ export function createCoastBuilder(spill) {
     }
   }
 
-  function addPatches(cellBuilder, extractBoxes) {
+  function addPatches(cellBuilder, extracts) {
+    const extractBoxes = listCoastalBoxes(extracts, wayStarts);
     for (const key of spill.listKeys()) {
       const lines = spill.read(key).map(toPoints);
       for (const feature of listCoastFeatures(parseTileKey(key), lines, extractBoxes)) {

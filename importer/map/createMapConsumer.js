@@ -9,18 +9,11 @@ import {
 import { AREA, createCellBuilder, LINE } from './createCellBuilder.js';
 import { createCoastBuilder } from './createCoastBuilder.js';
 import { createLineLabelBuilder } from './createLineLabelBuilder.js';
-import { computeBox, computeRingArea } from './geometry.js';
+import { computeRingArea, projectBounds } from './geometry.js';
 import { createAreaLabel, createNodeLabel, findZoomForArea, isBaseTown } from './labels.js';
 import { addRelief } from './relief.js';
 
 const MIN_VISIBLE_AREA_SQUARE_POINTS = 3;
-
-function projectBounds([west, south, east, north]) {
-  return computeBox([
-    projectToWorld({ lat: north, lon: west }),
-    projectToWorld({ lat: south, lon: east }),
-  ]);
-}
 
 /** Returns the feature for `[outerRing, ...holes]`, hidden at zooms where it would be a speck. */
 function createAreaFeature(rings, { kind, minZoom }) {
@@ -69,9 +62,9 @@ export function createMapConsumer({ sampleElevation, hasElevation, createSpill, 
   }
 
   function finish({ extracts }) {
-    const extractBoxes = extracts.map(({ bounds }) => projectBounds(bounds));
-    coastBuilder.addPatches(cellBuilder, extractBoxes);
+    coastBuilder.addPatches(cellBuilder, extracts);
     lineLabelBuilder.addLabels(cellBuilder);
+    const extractBoxes = extracts.map(({ bounds }) => projectBounds(bounds));
     addRelief(cellBuilder, extractBoxes, { sampleElevation, hasElevation });
     return cellBuilder.writeCells(writeCell);
   }

@@ -1,4 +1,4 @@
-import { TILE_POINT_SIZE } from '@embellie/domain/tiles';
+import { projectToWorld, TILE_POINT_SIZE } from '@embellie/domain/tiles';
 import { clipPolygon, clipPolyline } from 'lineclip';
 import { joinWays } from '../osm/joinWays.js';
 
@@ -24,6 +24,13 @@ export function computeBox(points) {
     box[3] = Math.max(box[3], y);
   }
   return box;
+}
+
+export function projectBounds([west, south, east, north]) {
+  return computeBox([
+    projectToWorld({ lat: north, lon: west }),
+    projectToWorld({ lat: south, lon: east }),
+  ]);
 }
 
 /** Returns the box common to both, or null if they do not overlap. */
