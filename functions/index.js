@@ -4,3 +4,4 @@ export { getClimate, getForecast } from './weather/index.js';
 export { cleanUpDeletedTrip } from './trips/index.js';
 export { findRoute, measureRouteLegs } from './routing/index.js';
 export { listTripCandidates, searchPlaces, searchTowns } from './search/index.js';
+export { getAreaManifest, getOfflinePack } from './offline/index.js';
