@@ -8,6 +8,7 @@ import {
   STOPS_PER_DAY,
   sumStopScores,
 } from './itinerary.js';
+import { computeLittleKnownWeight } from './littleKnown.js';
 import { countElapsedDays, getTripDestination, listTripDates } from './trip.js';
 import { arrangeDays, groupStopsByDay } from './tripStops.js';
 import { isHeavyRainExpected } from './weather.js';
@@ -33,12 +34,17 @@ function listRemainingDays(trip, forecastDays, today) {
   return listTripDays(trip, forecastDays).slice(countElapsedDays(trip, today));
 }
 
+/** Returns `place` as the planner should score it for this trip. */
+function applyPreference(trip, place) {
+  return trip.preferLittleKnown ? { ...place, popularity: computeLittleKnownWeight(place) } : place;
+}
+
 function planDays(trip, days, candidates) {
   const placesById = new Map(candidates.map((place) => [place.id, place]));
   const itinerary = planItinerary({
     destination: getTripDestination(trip),
     dates: days.map((day) => day.date),
-    candidates,
+    candidates: candidates.map((place) => applyPreference(trip, place)),
     forecastDays: days.map((day) => day.weather).filter(Boolean),
   });
   return days.map((day, index) => ({
@@ -128,7 +134,8 @@ export function findBestDayIndex(trip, place, { forecastDays, today }) {
 export function rankSuggestions(trip, day, candidates) {
   const plannedIds = new Set(trip.stops.map((stop) => stop.place.id));
   const computeRank = ({ place, distanceKm }) =>
-    computeStopScore(place, day.weather) / (1 + distanceKm / SUGGESTION_HALF_SCORE_KM);
+    computeStopScore(applyPreference(trip, place), day.weather) /
+    (1 + distanceKm / SUGGESTION_HALF_SCORE_KM);
   return candidates
     .filter((place) => !plannedIds.has(place.id))
     .map((place) => ({ place, distanceKm: computeDistanceToDayKm(trip, day, place) }))

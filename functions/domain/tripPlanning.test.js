@@ -38,6 +38,26 @@ test('planning a current trip keeps the past days and does not repeat their stop
   expect(listPlaceIdsByDay(trip)).toEqual([['lake'], ['museum'], ['beach']]);
 });
 
+test.each([
+  [false, ['famous1', 'famous2', 'famous3', 'famous4']],
+  [true, ['famous1', 'famous2', 'famous3', 'quiet']],
+])('with preferLittleKnown %s, one day holds %j', (preferLittleKnown, expectedIds) => {
+  const popularities = {
+    famous1: 90,
+    famous2: 80,
+    famous3: 70,
+    famous4: 60,
+    quiet: 12,
+    obscure: 1,
+  };
+  const candidates = Object.entries(popularities).map(([id, popularity]) =>
+    createStopPlace(id, 'village', { popularity }),
+  );
+  const draft = createTripFixture([], { endDate: '2027-06-18', preferLittleKnown });
+  const trip = planTrip(draft, { ...createConditions([0]), candidates });
+  expect(listPlaceIdsByDay(trip)[0].sort()).toEqual(expectedIds);
+});
+
 describe('findRearrangement', () => {
   test('swaps an outdoor wet day with an indoor dry day', () => {
     const trip = createTripFixture([[lake], [beach], [museum]]);

@@ -28,8 +28,7 @@ export const tripsApi = api.injectEndpoints({
   }),
 });
 
-export const { usePullTripsQuery, useListTripCandidatesQuery, useLazyListTripCandidatesQuery } =
-  tripsApi;
+export const { usePullTripsQuery, useListTripCandidatesQuery } = tripsApi;
 
 export function buildCandidateRequest(trip) {
   return {

@@ -1,0 +1,47 @@
+import { listTripDates } from '@embellie/domain/trip';
+import { findWeatherDay } from '@embellie/domain/itinerary';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { spacing } from '../../ui/theme.js';
+import { DAY_TAB_WIDTH, DayTab } from './DayTab.js';
+
+/** The trip's days as tabs. Together they are its forecast strip; `forecast` is `useForecast`'s. */
+export function DayTabs({ trip, forecast, selectedIndex, onSelect }) {
+  const scrollRef = useRef(null);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({
+      x: Math.max(0, selectedIndex - 1) * (DAY_TAB_WIDTH + spacing.sm),
+    });
+  }, [selectedIndex]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {listTripDates(trip).map((date, dayIndex) => (
+        <DayTab
+          key={date}
+          date={date}
+          dayIndex={dayIndex}
+          weather={findWeatherDay(forecast.days, date)}
+          hasForecast={forecast.days.length > 0}
+          isLoading={forecast.isLoading}
+          isSelected={dayIndex === selectedIndex}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.page },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+});

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/useFormatters.js';
+import { ScreenHeader } from '../../../ui/ScreenHeader.js';
+import { describeTrip } from '../../tripText.js';
+import { TripMenu } from './TripMenu.js';
+
+export function TripHeader({ trip }) {
+  const { t } = useTranslation();
+  const format = useFormatters();
+  const navigation = useNavigation();
+
+  return (
+    <ScreenHeader
+      title={trip.name}
+      subtitle={describeTrip(trip, { t, format })}
+      onBack={navigation.goBack}
+    >
+      <TripMenu trip={trip} />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,75 @@
+import { CATEGORIES } from '@embellie/domain/categories';
+import { TRIP_RADII_KM } from '@embellie/domain/trip';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../ui/Chip.js';
+import { ListGroup } from '../../../ui/ListGroup.js';
+import { ListRow } from '../../../ui/ListRow.js';
+import { SegmentedControl } from '../../../ui/SegmentedControl.js';
+import { Switch } from '../../../ui/Switch.js';
+import { Text } from '../../../ui/Text.js';
+import { categoryStyles, spacing } from '../../../ui/theme.js';
+
+/** The trip form's inputs to the planner: radius, interests and little-known places. */
+export function PlanningFields() {
+  const { t } = useTranslation();
+  const { values, setFieldValue } = useFormikContext();
+  const radiusLabel = t('trips.form.radius', { destination: values.destName });
+
+  function toggleCategory(toggled) {
+    const isChosen = (category) => values.categories.includes(category) !== (category === toggled);
+    setFieldValue('categories', CATEGORIES.filter(isChosen));
+  }
+
+  return (
+    <>
+      <View style={styles.field}>
+        <Text variant="label">{radiusLabel}</Text>
+        <SegmentedControl
+          accessibilityLabel={radiusLabel}
+          options={TRIP_RADII_KM.map((value) => ({ value, label: t('trips.form.km', { value }) }))}
+          value={values.radiusKm}
+          onChange={(radiusKm) => setFieldValue('radiusKm', radiusKm)}
+        />
+      </View>
+      <View style={styles.field}>
+        <View>
+          <Text variant="label">{t('trips.form.interests')}</Text>
+          <Text variant="secondary">{t('trips.form.interestsHint')}</Text>
+        </View>
+        <View style={styles.chips}>
+          {CATEGORIES.map((category) => (
+            <Chip
+              key={category}
+              label={t(`categories.${category}`)}
+              icon={categoryStyles[category].icon}
+              iconColor={categoryStyles[category].color}
+              isSelected={values.categories.includes(category)}
+              onPress={() => toggleCategory(category)}
+            />
+          ))}
+        </View>
+      </View>
+      <ListGroup style={styles.field}>
+        <ListRow
+          icon="diamond-stone"
+          title={t('trips.form.littleKnown')}
+          subtitle={t('trips.form.littleKnownHint')}
+          trailing={
+            <Switch
+              accessibilityLabel={t('trips.form.littleKnown')}
+              value={values.preferLittleKnown}
+              onValueChange={(value) => setFieldValue('preferLittleKnown', value)}
+            />
+          }
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm, marginTop: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

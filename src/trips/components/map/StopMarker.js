@@ -1,0 +1,28 @@
+import { getLocalizedName } from '@embellie/domain/languages';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscMarker } from '../../../map/DiscMarker.js';
+import { getDayColor } from '../../../ui/theme.js';
+
+const SELECTED_DAY_SIZE = 26;
+const OTHER_DAY_SIZE = 20;
+
+export const StopMarker = memo(function StopMarker({ place, dayIndex, number, ...props }) {
+  const { isDaySelected, onPress } = props;
+  const { t, i18n } = useTranslation();
+  const { fill, text } = getDayColor(dayIndex);
+  const name = getLocalizedName(place, i18n.language);
+
+  return (
+    <DiscMarker
+      coordinate={place}
+      color={fill}
+      textColor={text}
+      text={number}
+      size={isDaySelected ? SELECTED_DAY_SIZE : OTHER_DAY_SIZE}
+      zIndex={isDaySelected ? 2 : 1}
+      accessibilityLabel={t('trips.stop.marker', { day: dayIndex + 1, number, name })}
+      onPress={() => onPress(dayIndex, place)}
+    />
+  );
+});
