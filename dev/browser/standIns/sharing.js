@@ -1,0 +1,3 @@
+export const sharing = {
+  shareText: async ({ message }) => window.alert(`On a phone, this shares:\n\n${message}`),
+};
