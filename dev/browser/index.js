@@ -9,6 +9,7 @@ import { createMapStandIn } from './map/index.js';
 import { connectivity } from './standIns/connectivity.js';
 import { linking } from './standIns/linking.js';
 import { previewOptions } from './standIns/previewOptions.js';
+import { sharing } from './standIns/sharing.js';
 
 const emulatorServices = createEmulatorServices({
   host: window.location.hostname,
@@ -28,6 +29,7 @@ const services = {
     permissionStatus: previewOptions.locationPermission,
   }),
   map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl }),
+  sharing,
   storage: AsyncStorage,
 };
 

@@ -4,6 +4,7 @@ import { useUserDocumentSync } from '../account/hooks/useUserDocumentSync.js';
 import { watchSession } from '../account/services/session.js';
 import { useServices } from '../services/ServicesContext.js';
 import { startSync } from '../store/startSync.js';
+import { useTripSync } from '../trips/hooks/useTripSync.js';
 import { useDeepLinks } from './useDeepLinks.js';
 import { useNoticeToasts } from './useNoticeToasts.js';
 
@@ -15,6 +16,7 @@ export function BackgroundTasks() {
   useEffect(() => watchSession(store, services), [store, services]);
   useEffect(() => startSync(store, services), [store, services]);
   useUserDocumentSync();
+  useTripSync();
   useNoticeToasts();
   useDeepLinks();
   return null;

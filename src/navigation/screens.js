@@ -5,10 +5,16 @@ import { SignInScreen } from '../account/screens/SignInScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
 import { WeekendScreen } from '../explore/screens/WeekendScreen.js';
 import { PlaceDetailScreen } from '../places/screens/PlaceDetailScreen.js';
+import { EditTripScreen } from '../trips/screens/EditTripScreen.js';
+import { NewTripScreen } from '../trips/screens/NewTripScreen.js';
+import { TripDetailScreen } from '../trips/screens/TripDetailScreen.js';
+import { TripMapScreen } from '../trips/screens/TripMapScreen.js';
+import { TripsScreen } from '../trips/screens/TripsScreen.js';
 
 /** The first screen of each tab's stack, in tab order. */
 export const TABS = [
   { name: 'Explore', component: ExploreScreen, icon: 'compass', labelKey: 'explore.title' },
+  { name: 'Trips', component: TripsScreen, icon: 'bag-suitcase', labelKey: 'trips.title' },
   {
     name: 'Profile',
     component: ProfileScreen,
@@ -20,8 +26,12 @@ export const TABS = [
 /** The screens that every tab's stack can push, by route name. */
 export const STACK_SCREENS = {
   About: AboutScreen,
+  EditTrip: EditTripScreen,
+  NewTrip: NewTripScreen,
   PasswordReset: PasswordResetScreen,
   PlaceDetail: PlaceDetailScreen,
   SignIn: SignInScreen,
+  TripDetail: TripDetailScreen,
+  TripMap: TripMapScreen,
   Weekend: WeekendScreen,
 };

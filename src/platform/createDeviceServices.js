@@ -5,6 +5,7 @@ import { linking } from './linking.js';
 import { locale } from './locale.js';
 import { location } from './location.js';
 import { createMapService } from './map.js';
+import { sharing } from './sharing.js';
 
 /** Returns the services that the phone provides. The entry point adds the backend's. */
 export function createDeviceServices() {
@@ -16,6 +17,7 @@ export function createDeviceServices() {
     locale,
     location,
     map: createMapService(),
+    sharing,
     storage: AsyncStorage,
   };
 }

@@ -37,6 +37,7 @@ export function createTestServices(overrides = {}) {
     locale: { language: 'en' },
     location: createSimulatedLocation({ position: ANNECY }),
     map: createFakeMap(),
+    sharing: { shareText: jest.fn(async () => {}) },
     storage: createMemoryStorage(),
     ...overrides,
   };
