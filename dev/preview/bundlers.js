@@ -8,6 +8,16 @@ import { runProcess, startProcess } from '../processes/startProcess.js';
 import { LOOPBACK_HOST, ROOT_DIRECTORY } from '../project.js';
 import { UsageError } from '../UsageError.js';
 
+// Bundling results, the app's console output, and the code frame of a syntax error.
+const PRINTED_LINE_PATTERN = /Bundl|Error|Unable|^\s*(LOG|WARN|ERROR)|^[\s>]+\d* \|/;
+
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // No download of the desktop debugger and no announcement on the local network.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 function createExpoOptions(ports) {
   return {
     cwd: ROOT_DIRECTORY,
@@ -16,10 +26,7 @@ function createExpoOptions(ports) {
       EXPO_PUBLIC_AUTH_PORT: String(ports.auth),
       EXPO_PUBLIC_FIRESTORE_PORT: String(ports.firestore),
       EXPO_PUBLIC_FUNCTIONS_PORT: String(ports.functions),
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // No download of the desktop debugger and no announcement on the local network.
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...EXPO_ENVIRONMENT,
     },
   };
 }
@@ -31,8 +38,7 @@ function startMetro(scope, entryName, expoArguments) {
     command: ['expo', 'start', `dev/${entryName}`, `--port=${ports[entryName]}`, ...expoArguments],
     readyPattern: /Waiting on/,
     onLine(line) {
-      if (/Bundl|error|warn|^\s*LOG|^[\s>]+\d* \|/i.test(line))
-        console.log(`${entryName}: ${line}`);
+      if (PRINTED_LINE_PATTERN.test(line)) console.log(`${entryName}: ${line}`);
     },
     ...createExpoOptions(ports),
   });

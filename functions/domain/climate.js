@@ -13,7 +13,7 @@ const ARCHIVE_LAG_MS = 7 * 24 * 60 * 60 * 1000;
 const MIN_VALUE_COUNT_PER_MONTH = 28;
 const MIN_GOOD_SCORE = 65;
 const MIN_FAIR_SCORE = 40;
-const BEST_SEASON_SCORE_RATIO = 0.9;
+const BEST_SEASON_SCORE_RATIO = 0.85;
 
 /** Returns the centre of the grid cell whose climate stands for a coordinate. */
 export function snapToClimateCell({ lat, lon }) {
@@ -88,7 +88,7 @@ function groupMonthRanges(monthNumbers) {
 
 /**
  * Returns `{ bestSeasons, monthsToAvoid }`, each a list of `{ startMonth, endMonth }`. The best
- * months score within 10% of the top score; the months to avoid are the other poor months.
+ * months score within 15% of the top score; the months to avoid are the other poor months.
  */
 export function summarizeClimate(months) {
   const minBestScore = BEST_SEASON_SCORE_RATIO * Math.max(...months.map(({ score }) => score));
