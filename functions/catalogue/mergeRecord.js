@@ -28,19 +28,26 @@ function selectAlternateNames(place, candidateNames) {
   return alternateNames.length > 0 ? alternateNames.slice(0, MAX_ALTERNATE_NAMES) : undefined;
 }
 
-/** Returns the fields of `place` that a record must not overwrite. */
-function selectKeptFields(place, isFirstSource) {
+/**
+ * Returns the fields of `place` that `record` must not overwrite: what a user entered or, against
+ * a later source, the category and a name that comes with its translations.
+ */
+function selectKeptFields(place, record, isFirstSource) {
+  const { name, category, lat, lon, description } = place;
   if (place.source === 'user') {
-    const { name, category, lat, lon, description } = place;
     return omitNullishFields({ name, category, lat, lon, description: description || undefined });
   }
-  return isFirstSource || place.category === 'other' ? {} : { category: place.category };
+  if (isFirstSource) return {};
+  return {
+    ...(category !== 'other' && { category }),
+    ...(place.names && !record.names && { name }),
+  };
 }
 
 /**
  * Returns `place` updated with what `record` states. The place remembers a hash of each record and
  * ignores one that it has already merged, so sources that disagree do not overwrite each other on
- * every import. The name that another source replaces stays searchable as an alternate name.
+ * every import. When two sources differ on the name, the other one stays searchable.
  */
 export function mergeRecord(place, record) {
   const source = describeSource(record);
@@ -56,7 +63,7 @@ export function mergeRecord(place, record) {
   const mergedPlace = {
     ...place,
     ...fields,
-    ...selectKeptFields(place, isFirstSource),
+    ...selectKeptFields(place, record, isFirstSource),
     names: mergeTranslations(place.names, record.names),
     descriptions: mergeTranslations(place.descriptions, record.descriptions),
     sources,

@@ -4,9 +4,12 @@ import { listNameKeys } from './nameIndex.js';
 import { createSpatialKey } from './spatialIndex.js';
 
 const MIN_PROMINENT_POPULATION = 20_000;
+/** Ranks "Marseille 13" below the towns of its size. */
+const DISTRICT_WEIGHT = 0.125;
 
 /** Each entry carries one alternate name at most, as a capital can have a hundred. */
-function listNameEntries({ alternateNames = [], isDistrict, ele, ...town }) {
+function listNameEntries({ alternateNames = [], isDistrict, ele, ...fields }) {
+  const town = isDistrict ? { ...fields, population: fields.population * DISTRICT_WEIGHT } : fields;
   const isProminent = town.population >= MIN_PROMINENT_POPULATION;
   const alternateEntries = alternateNames.map((name) => [
     listNameKeys(name, town.id, false)[0],

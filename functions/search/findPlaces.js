@@ -32,14 +32,16 @@ async function searchWithWeather(summaries, request, filterByWeather) {
  */
 export async function findPlaces({ database, filterByWeather }, request) {
   const hasQuery = request.query !== undefined;
-  const indexNames = hasQuery ? [PLACE_INDEX, PLACE_NAME_INDEX] : [PLACE_INDEX];
+  // The weather of distant places is not checked, so none is listed under the weather filter.
+  const needsNameIndex = hasQuery && !request.cursor && !request.favourableWeatherOnly;
+  const indexNames = needsNameIndex ? [PLACE_INDEX, PLACE_NAME_INDEX] : [PLACE_INDEX];
   const [summaries, outOfRadiusPlaces] = await queryIndexes(
     database,
     indexNames,
     (placeIndex, nameIndex) =>
       Promise.all([
         listItemsNear(placeIndex, request.center, request.radiusKm),
-        hasQuery && !request.cursor ? findOutOfRadiusPlaces(placeIndex, nameIndex, request) : [],
+        needsNameIndex ? findOutOfRadiusPlaces(placeIndex, nameIndex, request) : [],
       ]),
   );
   const page = request.favourableWeatherOnly

@@ -2,7 +2,7 @@ import { computeDistanceKm } from '@embellie/domain/geo';
 import { getLocalizedName } from '@embellie/domain/languages';
 import { coordinateSchema, languageSchema } from '@embellie/domain/schemas';
 import { selectFirstHits } from '@embellie/domain/search/paging';
-import { parseQuery } from '@embellie/domain/search/query';
+import { parseQuery, removeAddressParts } from '@embellie/domain/search/query';
 import { computeTownRelevance } from '@embellie/domain/search/ranking';
 import { object } from 'yup';
 import { TOWN_NAME_INDEX } from '../catalogue/indexNames.js';
@@ -32,7 +32,7 @@ function toTownResult(town, language) {
 }
 
 export async function findTowns(database, { query: text, biasPosition, language }) {
-  const query = parseQuery(text);
+  const query = parseQuery(removeAddressParts(text));
   if (!query) return { towns: [] };
   const matches = await queryIndexes(database, [TOWN_NAME_INDEX], (index) =>
     findNameMatches(index, query),

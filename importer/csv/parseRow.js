@@ -1,6 +1,6 @@
 import { COUNTRY_CODES } from '@embellie/domain/countries';
 import { LANGUAGES } from '@embellie/domain/languages';
-import { findCountryCode } from '../../functions/catalogue/locatePlace.js';
+import { iso1A2Code } from '@rapideditor/country-coder';
 import {
   isWikidataId,
   parseCategory,
@@ -47,10 +47,15 @@ function readPosition(row) {
   return position;
 }
 
+/** Overseas territories do not count, or a point in Argentina would be a swapped South Georgia. */
+function isInCountries(lat, lon, countryCodes) {
+  return countryCodes.includes(iso1A2Code([lon, lat], { level: 'territory' }));
+}
+
 function assertAxesAreInOrder({ lat, lon }, country) {
-  const expectedCountries = country ? [country] : COUNTRY_CODES;
-  if (expectedCountries.includes(findCountryCode({ lat, lon }))) return;
-  if (Math.abs(lon) <= 90 && expectedCountries.includes(findCountryCode({ lat: lon, lon: lat }))) {
+  const countryCodes = country ? [country] : COUNTRY_CODES;
+  if (Math.abs(lon) > 90 || !isInCountries(lon, lat, countryCodes)) return;
+  if (!isInCountries(lat, lon, countryCodes)) {
     throw new RowError('lat and lon are swapped', `${lat}, ${lon}`);
   }
 }

@@ -11,10 +11,12 @@ const TERM_QUALITY = {
   typoPrefix: 0.6,
 };
 /** The score of a name that differs from the query. The weights sum to less than an equal name. */
-const PARTIAL_MATCH_WEIGHTS = { base: 0.55, coverage: 0.25, sameStart: 0.05 };
+const PARTIAL_MATCH_WEIGHTS = { base: 0.55, coverage: 0.2, sameStart: 0.1 };
 const EQUAL_NAME_SCORE = 1;
 const ALTERNATE_NAME_FACTOR = 0.85;
 const MIN_TYPO_PREFIX_LENGTH = 6;
+/** A shorter prefix stays within one word: "lac" is not the start of "La Clusaz". */
+const MIN_JOINED_PREFIX_LENGTH = 4;
 
 function isWordEnd({ letters, wordOffsets }, offset) {
   return offset === letters.length || wordOffsets.includes(offset);
@@ -28,7 +30,9 @@ function scoreSpelling(word, name) {
     if (isWordEnd(name, offset + word.length)) return TERM_QUALITY.word;
     quality = TERM_QUALITY.prefix;
   }
-  return quality;
+  const isPrefixAllowed =
+    word.length >= MIN_JOINED_PREFIX_LENGTH || name.words.some((text) => text.startsWith(word));
+  return isPrefixAllowed ? quality : 0;
 }
 
 function scoreMeaning(term, name, category) {

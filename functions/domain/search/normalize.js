@@ -14,6 +14,9 @@ const ABBREVIATIONS = new Map([
   ['mt', 'mont'],
 ]);
 
+/** Matches "sankt", and the "st" of "stmalo": no word starts with "st" and these consonants. */
+const JOINED_SAINT_PATTERN = /^(sankt|st(?=[bcdfgjlmnpqv]))/;
+
 /** Returns `text` in lower case, without accents or ligatures, with one space between words. */
 export function normalizeText(text) {
   return text
@@ -26,7 +29,7 @@ export function normalizeText(text) {
 }
 
 function expandAbbreviation(word) {
-  return ABBREVIATIONS.get(word) ?? word.replace(/^sankt/, 'saint');
+  return ABBREVIATIONS.get(word) ?? word.replace(JOINED_SAINT_PATTERN, 'saint');
 }
 
 /**

@@ -25,3 +25,8 @@ export function parseQuery(text) {
   const termWords = words.every(isStopWord) ? words : words.filter((word) => !isStopWord(word));
   return { letters, distinctiveLength, terms: termWords.slice(0, MAX_TERM_COUNT).map(createTerm) };
 }
+
+/** Returns the town in "56000 Vannes", "Sarlat, Dordogne" or "Vienne (Isère)". */
+export function removeAddressParts(text) {
+  return text.replace(/\b\d{4,5}\b/g, ' ').replace(/(\p{L})[ )]*[,(].*$/u, '$1');
+}
