@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import Papa from 'papaparse';
 import { ImportError } from '../ImportError.js';
 import { findColumns, listMissingFields, resolveColumns } from './columns.js';
@@ -29,10 +30,10 @@ function findHeader(text, headersByField) {
 }
 
 function cleanCell(cell = '') {
-  const text = cell
+  const text = stripVTControlCharacters(cell)
     .normalize('NFC')
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   return MISSING_VALUE_PATTERN.test(text) ? undefined : text;
 }

@@ -1,0 +1,13 @@
+import { parseQuery, removeAddressParts } from './query.js';
+
+test('a blank text is no query', () => {
+  expect(parseQuery('  ')).toBeNull();
+});
+
+test('stop words are not terms', () => {
+  expect(parseQuery('Pont du Gard').terms.map(({ word }) => word)).toEqual(['pont', 'gard']);
+});
+
+test.each(['56000 Vannes', 'Vannes, Morbihan', 'Vannes (56)'])('finds the town in "%s"', (text) => {
+  expect(removeAddressParts(text).trim()).toBe('Vannes');
+});
