@@ -72,6 +72,6 @@ export function getBarrierFlags(tags) {
   const car = resolveAccess(tags, CAR_KEYS, isUnlocked && OPEN_BARRIERS.has(tags.barrier));
   const foot = resolveAccess(tags, FOOT_KEYS, isUnlocked && !SOLID_BARRIERS.has(tags.barrier));
   return (
-    (car === DENIED ? NODE_FLAGS.carBarrier : 0) | (foot === DENIED ? NODE_FLAGS.footBarrier : 0)
+    (car === DENIED ? NODE_FLAGS.carBlocked : 0) | (foot === DENIED ? NODE_FLAGS.footBlocked : 0)
   );
 }

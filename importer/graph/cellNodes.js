@@ -43,12 +43,18 @@ function isRoundaboutExit(carArcs) {
   );
 }
 
+function listUsableArcs(arcs, mode) {
+  return arcs.filter(({ edge }) => edge[mode].costs.some((cost) => cost > 0));
+}
+
 /** Computes the flags of an inner node of the local level, where all its arcs are known. */
 export function computeNodeFlags({ arcs, restrictions }) {
-  const carArcs = arcs.filter(({ edge }) => edge.car.costs.some((cost) => cost > 0));
+  const carArcs = listUsableArcs(arcs, 'car');
   return (
     arcs.reduce((flags, { edge, side }) => flags | edge.barrierFlags[side], 0) |
-    (carArcs.length === 2 ? 0 : NODE_FLAGS.carJunction) |
+    (carArcs.length < 2 ? NODE_FLAGS.carBlocked : 0) |
+    (listUsableArcs(arcs, 'foot').length < 2 ? NODE_FLAGS.footBlocked : 0) |
+    (carArcs.length > 2 ? NODE_FLAGS.carJunction : 0) |
     (isRoundaboutExit(carArcs) ? NODE_FLAGS.roundaboutExit : 0) |
     (restrictions.length > 0 ? NODE_FLAGS.turnRestriction : 0)
   );

@@ -7,7 +7,7 @@ import { getEndCoordinates, getNodeKey } from './cellNodes.js';
 const MAX_CONTRACTED_LENGTH_M = 4000;
 
 const PINNING_FLAGS =
-  NODE_FLAGS.carBarrier | NODE_FLAGS.turnRestriction | NODE_FLAGS.roundaboutExit;
+  NODE_FLAGS.carBlocked | NODE_FLAGS.turnRestriction | NODE_FLAGS.roundaboutExit;
 
 function reverseEdge(edge) {
   return {

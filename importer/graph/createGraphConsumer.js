@@ -58,7 +58,9 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
   async function buildCell(level, cellKey) {
     const nodesByKey = readNodes(level, cellKey);
     if (level === LOCAL_LEVEL) {
-      for (const node of nodesByKey.values()) node.flags = computeNodeFlags(node);
+      for (const node of nodesByKey.values()) {
+        if (node.isInner) node.flags = computeNodeFlags(node);
+      }
     } else {
       contractEdges(nodesByKey);
     }

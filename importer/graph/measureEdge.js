@@ -13,8 +13,8 @@ const ELEVATION_INTERVAL_M = 150;
 /** A turn is judged on the first metres of a road, not on its very first segment. */
 const BEARING_DISTANCE_M = 15;
 
-/** A car slows for bends: a hairpin costs about 4 s. */
-const BEND_DELAY_S_PER_DEGREE = 0.02;
+/** A car slows for bends: a hairpin costs about 2 s. */
+const BEND_DELAY_S_PER_DEGREE = 0.01;
 
 function measureDepartureBearing(coordinates) {
   const [start] = coordinates;

@@ -7,8 +7,6 @@ import { FERRY_CLASS, ROAD_CLASSES } from './roadClasses.js';
 const DESTINATION_COST_FACTOR = 3;
 const MAX_NAME_LENGTH = 120;
 
-/** Traffic averages less than the limit. */
-const SPEED_LIMIT_SHARE = 0.9;
 const MIN_SPEED_LIMIT_KMH = 5;
 const KMH_PER_MPH = 1.609344;
 const ZONE_SPEED_LIMITS_KMH = new Map([
@@ -45,9 +43,8 @@ function parseSpeedLimitKmh(value = '') {
 
 /** A limit can raise the speed of a through road, but only lowers that of a local one. */
 function computeCarSpeedKmh(tags, { speedKmh, level }) {
-  const limitKmh = parseSpeedLimitKmh(tags.maxspeed);
   return Math.min(
-    limitKmh === undefined ? speedKmh : limitKmh * SPEED_LIMIT_SHARE,
+    parseSpeedLimitKmh(tags.maxspeed) ?? speedKmh,
     level === LOCAL_LEVEL ? speedKmh : MAX_CAR_SPEED_KMH,
     UNPAVED_SURFACE.test(tags.surface) ? UNPAVED_SPEED_KMH : Infinity,
   );

@@ -8,9 +8,10 @@ export const DECISECONDS_PER_SECOND = 10;
 export const DECIMETRES_PER_METRE = 10;
 
 export const NODE_FLAGS = {
-  carBarrier: 1,
-  footBarrier: 2,
-  // A junction or dead end of the drivable roads, those of lower levels included.
+  // No path continues through the node: it is a barrier or a dead end.
+  carBlocked: 1,
+  footBlocked: 2,
+  // A junction of the drivable roads, those of lower levels included.
   carJunction: 4,
   roundaboutExit: 8,
   turnRestriction: 16,
@@ -97,7 +98,9 @@ export function decodeGraphCell(bytes) {
     throw new Error(`Graph cell has format version ${version}; expected ${FORMAT_VERSION}`);
   }
   const header = alignedBytes.subarray(PREAMBLE_BYTES, PREAMBLE_BYTES + headerByteLength);
-  const { arrayLengths, ...properties } = JSON.parse(new TextDecoder().decode(header));
+  const { level, innerNodeCount, names, restrictions, arrayLengths } = JSON.parse(
+    new TextDecoder().decode(header),
+  );
   const { sections, byteLength } = computeLayout(headerByteLength, arrayLengths);
   if (byteLength !== bytes.length) {
     throw new Error(`Graph cell has ${bytes.length} bytes; expected ${byteLength}`);
@@ -110,5 +113,6 @@ export function decodeGraphCell(bytes) {
   );
   const { spatialIndex } = arrays;
   const edgeIndex = spatialIndex.length > 0 ? Flatbush.from(buffer, spatialIndex.byteOffset) : null;
-  return { ...properties, ...arrays, edgeIndex };
+  // A leading spread would give each cell its own hidden class, which halves the search speed.
+  return { level, innerNodeCount, names, restrictions, edgeIndex, ...arrays };
 }

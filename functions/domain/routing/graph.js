@@ -2,10 +2,8 @@ import { getNodeCoordinate } from './arcs.js';
 import { getCellKey } from './cellGrid.js';
 import { RouteError } from './errors.js';
 
-const STEPS_PER_YIELD = 2000;
-
-/** The most that one request may read and search. */
-export const DEFAULT_LIMITS = { maxCellCount: 400, maxStepCount: 1_500_000 };
+/** The most that one request may read and search, and how long it may run without yielding. */
+export const DEFAULT_LIMITS = { maxCellCount: 400, maxStepCount: 1_500_000, stepsPerYield: 2000 };
 
 /** Returns the index of the inner node of `cell` at the given microdegrees, or -1. */
 function findInnerNode(cell, lat, lon) {
@@ -60,7 +58,7 @@ export function openGraph({ loadCell, yieldControl, limits = DEFAULT_LIMITS }) {
     if (stepCount > limits.maxStepCount) {
       throw new RouteError('searchLimit', `The route needs over ${limits.maxStepCount} steps`);
     }
-    return yieldControl !== undefined && stepCount % STEPS_PER_YIELD === 0;
+    return yieldControl !== undefined && stepCount % limits.stepsPerYield === 0;
   }
 
   return { getCells, locateNode, countStep, yieldControl };

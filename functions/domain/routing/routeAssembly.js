@@ -22,16 +22,17 @@ function appendPoints(points, coordinates) {
   return startIndex;
 }
 
+/** Creates a step over `parts`; `finishSteps` rounds its figures and sets its bearing. */
+function createStep({ type, direction = 'straight', streetName = '' }, legType, pointIndex, parts) {
+  const distanceM = sumDistanceM(parts);
+  const durationS = sumDurationS(parts);
+  return { type, direction, streetName, bearing: 0, legType, pointIndex, distanceM, durationS };
+}
+
 function appendStraightLeg(points, leg) {
+  const pointIndex = appendPoints(points, [leg.from, leg.to]);
   return [
-    {
-      type: 'straightLine',
-      direction: 'straight',
-      streetName: '',
-      legType: STRAIGHT_LEG,
-      pointIndex: appendPoints(points, [leg.from, leg.to]),
-      ...measureStraightLeg(leg),
-    },
+    createStep({ type: 'straightLine' }, STRAIGHT_LEG, pointIndex, [measureStraightLeg(leg)]),
   ];
 }
 
@@ -41,35 +42,33 @@ function appendNetworkLeg(points, { mode, sections }, isFinalWalk) {
   );
   const manoeuvres = listManoeuvres(sections, mode);
   manoeuvres[0].type = isFinalWalk ? 'walk' : 'continue';
-  return manoeuvres.map(({ sectionIndex, exitSectionIndex, ...manoeuvre }, index) => {
+  return manoeuvres.map((manoeuvre, index) => {
+    const { sectionIndex, exitNumber, exitSectionIndex } = manoeuvre;
     const stepSections = sections.slice(sectionIndex, manoeuvres[index + 1]?.sectionIndex);
-    return {
-      ...manoeuvre,
-      ...(exitSectionIndex && { exitPointIndex: pointIndexes[exitSectionIndex] }),
-      legType: mode.name,
-      pointIndex: pointIndexes[sectionIndex],
-      distanceM: sumDistanceM(stepSections),
-      durationS: sumDurationS(stepSections),
-    };
+    const step = createStep(manoeuvre, mode.name, pointIndexes[sectionIndex], stepSections);
+    if (exitNumber === undefined) return step;
+    return Object.assign(step, { exitNumber, exitPointIndex: pointIndexes[exitSectionIndex] });
   });
-}
-
-/** Rounds the running totals, so that the steps add up to the rounded totals of the route. */
-function roundSteps(steps) {
-  let distanceM = 0;
-  let durationS = 0;
-  for (const step of steps) {
-    const [startDistanceM, startDurationS] = [distanceM, durationS];
-    distanceM += step.distanceM;
-    durationS += step.durationS;
-    step.distanceM = Math.round(distanceM) - Math.round(startDistanceM);
-    step.durationS = Math.round(durationS) - Math.round(startDurationS);
-  }
 }
 
 function computeStepBearing(points, pointIndex) {
   const fromIndex = Math.min(pointIndex, points.length - 2);
   return Math.round(computeBearing(points[fromIndex], points[fromIndex + 1])) % 360;
+}
+
+/** Rounds the running totals, so that the steps add up to the rounded totals of the route. */
+function finishSteps(steps, points) {
+  let distanceM = 0;
+  let durationS = 0;
+  for (const step of steps) {
+    const startDistanceM = Math.round(distanceM);
+    const startDurationS = Math.round(durationS);
+    distanceM += step.distanceM;
+    durationS += step.durationS;
+    step.distanceM = Math.round(distanceM) - startDistanceM;
+    step.durationS = Math.round(durationS) - startDurationS;
+    step.bearing = computeStepBearing(points, step.pointIndex);
+  }
 }
 
 /** Returns the `{ distanceM, durationS }` of the result of `planLegs`. */
@@ -94,17 +93,9 @@ export function assembleRoute(plannedLegs, travelMode) {
 
   const steps = stepsByLeg.flat();
   steps[0].type = 'depart';
-  steps.push({
-    type: 'arrive',
-    direction: 'straight',
-    streetName: steps.at(-1).streetName,
-    legType: steps.at(-1).legType,
-    pointIndex: lastIndex,
-    distanceM: 0,
-    durationS: 0,
-  });
-  roundSteps(steps);
-  for (const step of steps) step.bearing = computeStepBearing(points, step.pointIndex);
+  const { streetName, legType } = steps.at(-1);
+  steps.push(createStep({ type: 'arrive', streetName }, legType, lastIndex, []));
+  finishSteps(steps, points);
 
   return {
     travelMode,

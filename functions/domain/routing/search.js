@@ -8,10 +8,11 @@ import {
   isForwardArc,
   listEdgeArcs,
   readEdgeCoordinates,
+  U_TURN_ANGLE,
 } from './arcs.js';
 import { NODE_FLAGS } from './cellFormat.js';
 import { OUTSIDE_AREA, SearchArea } from './searchArea.js';
-import { computeTurnCost, isTurnRestricted, U_TURN_COST } from './turnRules.js';
+import { computeTurnCost, followsRestriction, isTurnRestricted, U_TURN_COST } from './turnRules.js';
 
 const UNVISITED = 0;
 
@@ -98,11 +99,14 @@ class PathSearch {
       return Infinity;
     }
     const backBearing = label.cell.arcBearings[getOppositeArc(label.arc)];
-    return computeTurnCost(computeTurnAngle(backBearing, cell.arcBearings[arc]), flags);
+    const angle = computeTurnAngle(backBearing, cell.arcBearings[arc]);
+    if (angle === U_TURN_ANGLE && !followsRestriction(label)) return Infinity;
+    return computeTurnCost(angle, flags);
   }
 
   relaxArc(state, label, cell, arc, entryCost) {
     if (state.destinations.length > 0) this.pushArrivals(state, arc, entryCost, label, null);
+    if (cell.nodeFlags[cell.arcHeads[arc]] & this.mode.blockedFlag) return;
     const cost = entryCost + state.costs[arc];
     const slot = this.getSlot(cell, arc);
     const bestCost = state.bestCosts[slot];
@@ -113,7 +117,7 @@ class PathSearch {
 
   /** Extends the path of `label` along each arc of `minLevel` or above that leaves `node`. */
   expandNode(label, cell, node, minLevel) {
-    if (cell.nodeFlags[node] & this.mode.barrierFlag) return;
+    if (cell.nodeFlags[node] & this.mode.blockedFlag) return;
     const state = this.getCellState(cell);
     const { nodeArcOffsets, nodeArcs, edgeLevels } = cell;
     for (let index = nodeArcOffsets[node]; index < nodeArcOffsets[node + 1]; index += 1) {

@@ -1,5 +1,5 @@
-import { computeCircleBounds } from '../geo.js';
-import { listEdgeArcs, readEdgeCoordinates } from './arcs.js';
+import { computeCircleBounds, isInBounds } from '../geo.js';
+import { getNodeCoordinate, listEdgeArcs, readEdgeCoordinates } from './arcs.js';
 import { EDGE_FLAGS } from './cellFormat.js';
 import { listLevelCellKeys, LOCAL_LEVEL, MAX_LOCAL_EDGE_LENGTH_M } from './cellGrid.js';
 import { projectOntoLine, toMicrodegrees } from './geometry.js';
@@ -15,8 +15,9 @@ const TIE_DISTANCE_M = 0.5;
 const NO_STOPPING_FLAGS = EDGE_FLAGS.motorway | EDGE_FLAGS.tunnel | EDGE_FLAGS.ferry;
 const ON_EDGE_DISTANCE_M = 25;
 
-/** A part of the network with fewer nodes is an island, such as a gated car park. */
-const MIN_CONNECTED_NODE_COUNT = 500;
+/** A part of the network below both limits is an island, such as a gated car park. */
+const MAX_ISLAND_NODE_COUNT = 300;
+const MAX_ISLAND_RADIUS_M = 4000;
 
 function isUsableSnap({ cell, edge, distanceM }) {
   return distanceM <= ON_EDGE_DISTANCE_M || !(cell.edgeFlags[edge] & NO_STOPPING_FLAGS);
@@ -50,12 +51,16 @@ function createConnectivityTest(graph, direction) {
   return async function isConnected(snap) {
     const startNodes = listAdjacentNodes(snap, direction);
     if (startNodes.every(({ cell, node }) => islandNodes.has(cell, node))) return false;
+    const islandBounds = computeCircleBounds(snap.coordinate, MAX_ISLAND_RADIUS_M / 1000);
     const visitedNodes = [];
-    await traverseNodes(graph, startNodes, direction, (cell, node) => {
+    const exceedsIsland = await traverseNodes(graph, startNodes, direction, (cell, node) => {
       visitedNodes.push({ cell, node });
-      return visitedNodes.length >= MIN_CONNECTED_NODE_COUNT;
+      return (
+        visitedNodes.length > MAX_ISLAND_NODE_COUNT ||
+        !isInBounds(getNodeCoordinate(cell, node), islandBounds)
+      );
     });
-    if (visitedNodes.length >= MIN_CONNECTED_NODE_COUNT) return true;
+    if (exceedsIsland) return true;
     for (const { cell, node } of visitedNodes) islandNodes.add(cell, node);
     return false;
   };

@@ -2,16 +2,16 @@ import { getOppositeArc, listEdgeArcs } from './arcs.js';
 
 /** A set of `(cell, node)` pairs. */
 export class NodeSet {
-  nodesByCell = new Map();
+  marksByCell = new Map();
 
   has(cell, node) {
-    return this.nodesByCell.get(cell)?.has(node) ?? false;
+    return this.marksByCell.get(cell)?.[node] === 1;
   }
 
   add(cell, node) {
-    const nodes = this.nodesByCell.get(cell);
-    if (nodes) nodes.add(node);
-    else this.nodesByCell.set(cell, new Set([node]));
+    if (!this.marksByCell.has(cell))
+      this.marksByCell.set(cell, new Uint8Array(cell.nodeLats.length));
+    this.marksByCell.get(cell)[node] = 1;
   }
 }
 
@@ -29,6 +29,8 @@ export function listAdjacentNodes({ cell, edge }, { mode, isInbound }) {
 /**
  * Visits the nodes that `mode` can reach from `startNodes` (or that reach them, if `isInbound`),
  * breadth first on one level, until `shouldStop(cell, node)` is true or none is left.
+ *
+ * @returns whether `shouldStop` ended the traversal.
  */
 export async function traverseNodes(graph, startNodes, { mode, isInbound }, shouldStop) {
   const queue = [];
@@ -41,7 +43,7 @@ export async function traverseNodes(graph, startNodes, { mode, isInbound }, shou
   }
 
   function enqueueNeighbours(cell, node) {
-    if (cell.nodeFlags[node] & mode.barrierFlag) return;
+    if (cell.nodeFlags[node] & mode.blockedFlag) return;
     const costs = mode.getCosts(cell);
     for (let index = cell.nodeArcOffsets[node]; index < cell.nodeArcOffsets[node + 1]; index += 1) {
       const arc = cell.nodeArcs[index];
@@ -57,9 +59,10 @@ export async function traverseNodes(graph, startNodes, { mode, isInbound }, shou
       const location = await graph.locateNode(cell.level, cell, node);
       if (location) enqueueNode(location.cell, location.node);
     } else if (shouldStop(cell, node)) {
-      return;
+      return true;
     } else {
       enqueueNeighbours(cell, node);
     }
   }
+  return false;
 }

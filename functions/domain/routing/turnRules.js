@@ -1,10 +1,17 @@
-import { computeTurnAngle, getOppositeArc, readArcCoordinates, U_TURN_ANGLE } from './arcs.js';
+import {
+  computeTurnAngle,
+  getOppositeArc,
+  getTailNode,
+  readArcCoordinates,
+  U_TURN_ANGLE,
+} from './arcs.js';
 import { DECISECONDS_PER_SECOND, NODE_FLAGS } from './cellFormat.js';
 import { isSameCoordinate } from './geometry.js';
 
 export const U_TURN_COST = 120 * DECISECONDS_PER_SECOND;
 const RIGHT_ANGLE_TURN_COST = 5 * DECISECONDS_PER_SECOND;
 const MAX_FREE_TURN_ANGLE = 25;
+const MAX_ARCS_BEFORE_U_TURN = 4;
 
 /** Returns the deciseconds that a car takes to turn by `angle` at a node; Infinity if it cannot. */
 export function computeTurnCost(angle, nodeFlags) {
@@ -20,6 +27,17 @@ export function measureTurn(arrival, departure) {
     arrival.cell.arcBearings[getOppositeArc(arrival.arc)],
     departure.cell.arcBearings[departure.arc],
   );
+}
+
+/** Returns whether the path up to `label` just passed a restriction: the only use of a U-turn. */
+export function followsRestriction(label) {
+  let current = label;
+  for (let count = 0; count < MAX_ARCS_BEFORE_U_TURN && current !== null; count += 1) {
+    const { cell, arc } = current;
+    if (cell.nodeFlags[getTailNode(cell, arc)] & NODE_FLAGS.turnRestriction) return true;
+    current = current.parent;
+  }
+  return false;
 }
 
 /** Returns whether the path up to `label` ends with the coordinates `approach`. */
