@@ -6,6 +6,7 @@ import commonEn from './en/common.json';
 import exploreEn from './en/explore.json';
 import mapEn from './en/map.json';
 import placesEn from './en/places.json';
+import trailsEn from './en/trails.json';
 import tripsEn from './en/trips.json';
 import weatherEn from './en/weather.json';
 import aboutFr from './fr/about.json';
@@ -16,6 +17,7 @@ import commonFr from './fr/common.json';
 import exploreFr from './fr/explore.json';
 import mapFr from './fr/map.json';
 import placesFr from './fr/places.json';
+import trailsFr from './fr/trails.json';
 import tripsFr from './fr/trips.json';
 import weatherFr from './fr/weather.json';
 
@@ -28,6 +30,7 @@ const FEATURES = {
   explore: { en: exploreEn, fr: exploreFr },
   map: { en: mapEn, fr: mapFr },
   places: { en: placesEn, fr: placesFr },
+  trails: { en: trailsEn, fr: trailsFr },
   trips: { en: tripsEn, fr: tripsFr },
   weather: { en: weatherEn, fr: weatherFr },
 };

@@ -5,6 +5,7 @@ import { SignInScreen } from '../account/screens/SignInScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
 import { WeekendScreen } from '../explore/screens/WeekendScreen.js';
 import { PlaceDetailScreen } from '../places/screens/PlaceDetailScreen.js';
+import { TrailDetailScreen } from '../trails/screens/TrailDetailScreen.js';
 import { EditTripScreen } from '../trips/screens/EditTripScreen.js';
 import { NewTripScreen } from '../trips/screens/NewTripScreen.js';
 import { TripDetailScreen } from '../trips/screens/TripDetailScreen.js';
@@ -31,6 +32,7 @@ export const STACK_SCREENS = {
   PasswordReset: PasswordResetScreen,
   PlaceDetail: PlaceDetailScreen,
   SignIn: SignInScreen,
+  TrailDetail: TrailDetailScreen,
   TripDetail: TripDetailScreen,
   TripMap: TripMapScreen,
   Weekend: WeekendScreen,

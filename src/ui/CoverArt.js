@@ -5,7 +5,7 @@ import { SvgXml } from 'react-native-svg';
 import { createCoverSvg } from './covers/createCoverSvg.js';
 
 /** A category's illustration, cropped to the size in `style` and varied by `seed`. */
-export function CoverArt({ category, seed, palette, style }) {
+export function CoverArt({ category, seed, palette, style, children }) {
   const gradientId = useId();
   const xml = useMemo(
     () => createCoverSvg({ category, seed, palette, gradientId }),
@@ -17,6 +17,7 @@ export function CoverArt({ category, seed, palette, style }) {
       <View style={StyleSheet.absoluteFill}>
         <SvgXml xml={xml} width="100%" height="100%" />
       </View>
+      {children}
     </View>
   );
 }

@@ -34,6 +34,8 @@ export const colors = {
   positionHalo: 'rgba(37, 99, 235, 0.2)',
   clusterHalo: 'rgba(26, 28, 34, 0.2)',
   overlay: 'rgba(13, 15, 20, 0.88)',
+  coverShade: 'rgba(13, 15, 20, 0.4)',
+  cardVeil: 'rgba(26, 28, 34, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   white: '#FFFFFF',
   transparent: 'transparent',
@@ -119,3 +121,14 @@ export const categoryStyles = {
 
 /** Elevation profile colours, from the gentlest slope band to the steepest. */
 export const slopeColors = ['#34D399', '#FACC15', '#FB923C', '#EF4444'];
+
+export const surfaceColors = {
+  paved: '#646B80',
+  gravel: '#8FA3BC',
+  dirt: '#D4B88A',
+  grass: '#7FB069',
+  rock: '#C9CDD6',
+  sand: '#F4E3A1',
+  path: '#A08562',
+  unknown: '#3A3F4D',
+};

@@ -37,7 +37,7 @@ export function createTestServices(overrides = {}) {
     locale: { language: 'en' },
     location: createSimulatedLocation({ position: ANNECY }),
     map: createFakeMap(),
-    sharing: { shareText: jest.fn(async () => {}) },
+    sharing: { shareText: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) },
     storage: createMemoryStorage(),
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { getLocalizedLocality } from '@embellie/domain/search/placeSummary';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
+import { TrailCaption } from '../../trails/components/TrailCaption.js';
 import { Card } from '../../ui/Card.js';
 import { layout } from '../../ui/layout.js';
 import { Rating } from '../../ui/Rating.js';
@@ -24,6 +25,7 @@ export function PlaceRow({ place, onPress, trailing, coverSize = 72, style, chil
           {getLocalizedName(place, language)}
         </Text>
         <PlaceCaption category={place.category} distanceKm={place.distanceKm} numberOfLines={1} />
+        {place.trailPreview && <TrailCaption preview={place.trailPreview} />}
         <View style={styles.details}>
           {place.ratingCount > 0 && <Rating average={place.ratingAvg} count={place.ratingCount} />}
           {Boolean(locality) && (

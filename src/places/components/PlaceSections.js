@@ -1,3 +1,4 @@
+import { TrailSummary } from '../../trails/components/TrailSummary.js';
 import { PlaceDescription } from './PlaceDescription.js';
 import { PlaceLocation } from './PlaceLocation.js';
 import { PlaceWeather } from './PlaceWeather.js';
@@ -6,6 +7,7 @@ import { PlaceWeather } from './PlaceWeather.js';
 export function PlaceSections({ place }) {
   return (
     <>
+      {place.trailPreview && <TrailSummary place={place} />}
       <PlaceWeather place={place} />
       <PlaceDescription place={place} />
       <PlaceLocation place={place} />

@@ -1,0 +1,90 @@
+import { getLocalizedName } from '@embellie/domain/languages';
+import { sampleProfile } from '@embellie/domain/trailProfile';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { Card } from '../../ui/Card.js';
+import { layout } from '../../ui/layout.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radii, spacing } from '../../ui/theme.js';
+import { useBackHandler } from '../../ui/useBackHandler.js';
+import { CursorMarker } from './CursorMarker.js';
+import { DaylightAdvice } from './DaylightAdvice.js';
+import { DifficultyBadge } from './DifficultyBadge.js';
+import { ElevationCard } from './ElevationCard.js';
+import { ExportGpxButton } from './ExportGpxButton.js';
+import { SurfaceBar } from './SurfaceBar.js';
+import { TrailFigures } from './TrailFigures.js';
+import { TrailMap } from './TrailMap.js';
+import { TrailNotices } from './TrailNotices.js';
+
+/** The layout of Trail Detail. The map stays in view, so that it can follow the profile's cursor. */
+export function TrailPage({ place, trail, segments, profile, onBack }) {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  const paddingBottom = spacing.page + useSafeAreaInsets().bottom;
+  const [cursorM, setCursorM] = useState(null);
+  const [isMapExpanded, setIsMapExpanded] = useState(false);
+  useBackHandler(isMapExpanded, () => setIsMapExpanded(false));
+
+  const name = place ? getLocalizedName(place, language) : t('trails.title');
+  const elevationCard = (
+    <ElevationCard profile={profile} cursorM={cursorM} onCursorChange={setCursorM} />
+  );
+
+  return (
+    <View style={styles.page}>
+      <TrailMap
+        segments={segments}
+        isLoop={trail.isLoop}
+        isExpanded={isMapExpanded}
+        onToggleExpanded={() => setIsMapExpanded(!isMapExpanded)}
+        onBack={onBack}
+      >
+        {cursorM !== null && <CursorMarker coordinate={sampleProfile(profile, cursorM)} />}
+      </TrailMap>
+      {isMapExpanded ? (
+        <View style={[styles.panel, styles.compactPanel, { paddingBottom }]}>{elevationCard}</View>
+      ) : (
+        <ScrollView
+          style={[layout.fill, styles.panel]}
+          contentContainerStyle={[layout.page, styles.content, { paddingBottom }]}
+        >
+          <View style={layout.row}>
+            <Text role="heading" variant="screen" style={layout.fill}>
+              {name}
+            </Text>
+            <DifficultyBadge difficulty={trail.difficulty} />
+          </View>
+          <TrailNotices trail={trail} />
+          <Card style={styles.figures}>
+            <TrailFigures trail={trail} />
+          </Card>
+          {elevationCard}
+          <SurfaceBar shares={trail.surfaceShares} />
+          {/* The duration of a partial trail is too short to plan a start time on. */}
+          {!trail.isPartial && (
+            <DaylightAdvice finish={segments.at(-1).at(-1)} durationMin={trail.durationMin} />
+          )}
+          <ExportGpxButton name={name} segments={segments} source={trail.source} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.background },
+  panel: {
+    marginTop: -radii.card,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+  compactPanel: { padding: spacing.page },
+  content: { paddingTop: spacing.card },
+  figures: { paddingVertical: spacing.gap - 2 },
+});

@@ -1,0 +1,15 @@
+import { readDocument } from '../../services/readFirestore.js';
+import { api } from '../../store/api.js';
+
+export const trailsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTrail: build.query({
+      query: (placeId) => ({
+        send: (services) => readDocument(services, `trails/${placeId}`),
+        copyKey: `trails/${placeId}`,
+      }),
+    }),
+  }),
+});
+
+export const { useGetTrailQuery } = trailsApi;
