@@ -3,8 +3,8 @@ import { encodeTrack, roundTo } from './track.js';
 import { encodeOutline } from './trackOutline.js';
 import { buildTrailProfile, computeElevationRange, SLOPE_SECTION_M } from './trailProfile.js';
 
-const WALKING_KM_PER_HOUR = 4;
-const ASCENT_M_PER_HOUR = 600;
+export const WALKING_KM_PER_HOUR = 4;
+export const ASCENT_M_PER_HOUR = 600;
 const DURATION_STEP_MIN = 5;
 const EASY_LIMITS = { durationMin: 150, ascentM: 300 };
 const MODERATE_LIMITS = { durationMin: 360, ascentM: 1000 };

@@ -2,9 +2,9 @@ import { computeBearing, computeDistanceM } from '@embellie/domain/geo';
 import { BEARING_UNITS, DEGREES_PER_BEARING_UNIT } from '@embellie/domain/routing/arcs';
 import { DECISECONDS_PER_SECOND, EDGE_FLAGS } from '@embellie/domain/routing/cellFormat';
 import { computeTravelTimeS } from '@embellie/domain/routing/travelModes';
+import { ASCENT_M_PER_HOUR } from '@embellie/domain/trail';
 import { FERRY_CLASS } from './roadClasses.js';
 
-const ASCENT_METRES_PER_HOUR = 600;
 const SECONDS_PER_HOUR = 3600;
 
 /** Shorter intervals would turn the noise of the elevation model into ascent. */
@@ -85,7 +85,7 @@ function measureFootWeights(span, sampleElevation) {
   const flatDurationS = computeTravelTimeS(span.lengthM, foot.speedKmh);
   const ascentsM = followsTerrain ? measureAscentsM(span.coordinates, sampleElevation) : [0, 0];
   const durationsS = ascentsM.map(
-    (ascentM) => flatDurationS + (ascentM / ASCENT_METRES_PER_HOUR) * SECONDS_PER_HOUR,
+    (ascentM) => flatDurationS + (ascentM / ASCENT_M_PER_HOUR) * SECONDS_PER_HOUR,
   );
   return createWeights(durationsS, foot.costFactor);
 }

@@ -1,6 +1,7 @@
 import { EDGE_FLAGS } from '@embellie/domain/routing/cellFormat';
 import { LOCAL_LEVEL } from '@embellie/domain/routing/cellGrid';
 import { MAX_CAR_SPEED_KMH, WALKING_SPEED_KMH } from '@embellie/domain/routing/travelModes';
+import { WALKING_KM_PER_HOUR } from '@embellie/domain/trail';
 import { CAR_KEYS, DENIED, DESTINATION, FOOT_KEYS, resolveAccess } from './access.js';
 import { FERRY_CLASS, ROAD_CLASSES } from './roadClasses.js';
 
@@ -19,8 +20,6 @@ const ZONE_SPEED_LIMITS_KMH = new Map([
 const UNPAVED_SPEED_KMH = 25;
 const UNPAVED_SURFACE = /^(unpaved|compacted|(fine_)?gravel|pebblestone|ground|dirt|earth|grass)$/;
 const PAVED_SURFACE = /^(paved|asphalt|concrete)$/;
-
-const MOUNTAIN_WALKING_SPEED_KMH = 4;
 
 function getRoadClass(tags) {
   return tags.route === 'ferry' ? FERRY_CLASS : ROAD_CLASSES.get(tags.highway);
@@ -92,7 +91,7 @@ function createFootProfile(tags, roadClass) {
   if (access === DENIED || needsClimbing(tags)) return null;
   const isMountainPath = /mountain/.test(tags.sac_scale ?? '');
   return {
-    speedKmh: isMountainPath ? MOUNTAIN_WALKING_SPEED_KMH : WALKING_SPEED_KMH,
+    speedKmh: isMountainPath ? WALKING_KM_PER_HOUR : WALKING_SPEED_KMH,
     costFactor: computeCostFactor(roadClass.footFactor, access),
   };
 }
