@@ -12,9 +12,13 @@ export async function listPlaceFiles() {
     .map((name) => join(PLACES_DIRECTORY, name));
 }
 
-/** Returns the rows of every demo place file, with numeric columns as numbers. */
-export async function readDemoPlaces() {
-  const texts = await Promise.all((await listPlaceFiles()).map((path) => readFile(path, 'utf8')));
+/** Returns the rows of a demo CSV file, with numbers parsed and empty cells as null. */
+export async function readDemoCsv(path) {
   const options = { header: true, dynamicTyping: true, skipEmptyLines: true };
-  return texts.flatMap((text) => Papa.parse(text, options).data);
+  return Papa.parse(await readFile(path, 'utf8'), options).data;
+}
+
+export async function readDemoPlaces() {
+  const paths = await listPlaceFiles();
+  return (await Promise.all(paths.map(readDemoCsv))).flat();
 }

@@ -1,5 +1,10 @@
 import { computeBounds } from '@embellie/domain/geo';
 
+/** Returns a key that is equal for coordinates that the PBF format cannot tell apart. */
+export function getCoordinateKey({ lat, lon }) {
+  return `${Math.round(lat * 1e7)},${Math.round(lon * 1e7)}`;
+}
+
 /**
  * Collects OpenStreetMap elements for `writeOsmPbf` and assigns their ids in ascending order.
  * Ways that pass through the same coordinate share its node, which makes a junction.
@@ -10,7 +15,7 @@ export function createExtractBuilder({ firstId = 1 } = {}) {
   const relations = [];
 
   function addNode({ lat, lon }, tags) {
-    const key = `${lat.toFixed(7)},${lon.toFixed(7)}`;
+    const key = getCoordinateKey({ lat, lon });
     const node = nodesByCoordinate.get(key) ?? { id: firstId + nodesByCoordinate.size, lat, lon };
     if (tags) node.tags = { ...node.tags, ...tags };
     nodesByCoordinate.set(key, node);

@@ -26,7 +26,7 @@ function encodeCoordinates(degrees) {
 
 function indexTags(stringTable, tags = {}) {
   return Object.entries(tags)
-    .filter(([, value]) => value !== undefined)
+    .filter(([, value]) => value !== undefined && value !== null)
     .map(([key, value]) => [stringTable.getIndex(key), stringTable.getIndex(String(value))]);
 }
 

@@ -63,7 +63,7 @@ function* encodeFileBlocks({ bounds, nodes = [], ways = [], relations = [] }) {
  *
  * `bounds` is an optional `[west, south, east, north]`. The rest are iterables, written in order:
  * `nodes` of `{ id, lat, lon, tags? }`, `ways` of `{ id, refs, tags? }` and `relations` of
- * `{ id, members: [{ type, ref, role? }], tags? }`. Tags with an undefined value are omitted.
+ * `{ id, members: [{ type, ref, role? }], tags? }`. Null and undefined tags are omitted.
  */
 export async function writeOsmPbf(path, extract) {
   await writeFile(path, encodeFileBlocks(extract));
