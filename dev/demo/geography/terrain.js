@@ -13,7 +13,8 @@ import { createNoise } from './noise.js';
 /** The elevation outside the region: the level of Lake Geneva, which crosses its edge. */
 export const BASE_ELEVATION_M = 372;
 
-const RIDGE_RADIUS_M = 70;
+// Covers the eight adjacent cells, so that interpolating between samples keeps a peak's height.
+const RIDGE_RADIUS_M = 115;
 const TOWN_RADIUS_M = 160;
 const RELIEF_PER_ELEVATION = 0.2;
 

@@ -1,31 +1,53 @@
-import { computeBounds, computeDistanceM, isInBounds } from '@embellie/domain/geo';
-import { isInRing } from '../../../importer/osm/polygons.js';
-import { readDemoCsv, readDemoPlaces } from '../demoPlaces.js';
-import { buildGeography } from './buildGeography.js';
-import { getCellIndex } from './grid.js';
-import { listConnectedWays } from './junctions.js';
-import { findNearest } from './lines.js';
+import { execFileSync } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { computeBounds, isInBounds } from '@embellie/domain/geo';
+import { group } from 'd3-array';
+import { createOSMStream } from 'osm-pbf-parser-node';
+import { createElevationSampler } from '../../importer/elevation/elevationSampler.js';
+import { isInRing } from '../../importer/osm/polygons.js';
+import { getCoordinateKey } from '../osm/createExtractBuilder.js';
+import { readDemoCsv, readDemoPlaces } from './demoPlaces.js';
+import { listConnectedWays } from './geography/junctions.js';
 
-const GENERATION_TIMEOUT_MS = 180_000;
 const FOOT_HIGHWAY = 'path';
 
+let outputDirectory;
+let paths;
 let places;
-let elevations;
 let relations;
 let ways;
 
+/** Uses a child process, because numeric code runs several times slower in Jest's sandbox. */
+function runPrepareDemoFiles() {
+  const script = `
+    import { prepareDemoFiles } from '${new URL('./index.js', import.meta.url)}';
+    console.log(JSON.stringify(await prepareDemoFiles(process.argv[1])));`;
+  const nodeArguments = ['--input-type=module', '--eval', script, outputDirectory];
+  return JSON.parse(execFileSync(process.execPath, nodeArguments));
+}
+
+async function readElements(path) {
+  const elements = [];
+  for await (const element of createOSMStream(path)) elements.push(element);
+  return group(elements, ({ type }) => type);
+}
+
 beforeAll(async () => {
+  outputDirectory = await mkdtemp(join(tmpdir(), 'embellie-demo-'));
+  paths = runPrepareDemoFiles();
   places = await readDemoPlaces();
-  const geography = await buildGeography();
-  const nodesById = new Map(geography.extract.nodes.map((node) => [node.id, node]));
-  elevations = geography.elevations;
-  relations = geography.extract.relations;
-  ways = geography.extract.ways.map(({ id, refs, tags = {} }) => ({
-    id,
+  const elementsByType = await readElements(paths.find((path) => path.endsWith('.osm.pbf')));
+  const nodesById = new Map(elementsByType.get('node').map((node) => [node.id, node]));
+  relations = elementsByType.get('relation');
+  ways = elementsByType.get('way').map(({ refs, tags = {} }) => ({
     tags,
     line: refs.map((ref) => nodesById.get(ref)),
   }));
-}, GENERATION_TIMEOUT_MS);
+});
+
+afterAll(() => rm(outputDirectory, { recursive: true }));
 
 const findWay = (name) => ways.find(({ tags }) => tags.name === name);
 const listHighways = () => ways.filter(({ tags }) => tags.highway);
@@ -53,11 +75,13 @@ test('connects every footpath', () => {
 });
 
 test('brings a way to every place or to its access point', async () => {
-  const accessPoints = await readDemoCsv(new URL('./sources/access-points.csv', import.meta.url));
-  const wayNodes = listHighways().flatMap(({ line }) => line);
+  const accessPoints = await readDemoCsv(
+    new URL('./geography/sources/access-points.csv', import.meta.url),
+  );
+  const nodeKeys = new Set(listHighways().flatMap(({ line }) => line.map(getCoordinateKey)));
   const unreachedPlaces = places
     .map((place) => accessPoints.find(({ name }) => name === place.name) ?? place)
-    .filter((target) => computeDistanceM(findNearest(wayNodes, target), target) > 10);
+    .filter((target) => !nodeKeys.has(getCoordinateKey(target)));
 
   expect(unreachedPlaces.map(({ name }) => name)).toEqual([]);
 });
@@ -89,5 +113,7 @@ test.each([
   ['La Tournette', 45.8272, 6.2865, 2351],
   ['the Semnoz', 45.7972, 6.1047, 1699],
 ])('gives %s its real elevation', (_, lat, lon, expectedEle) => {
-  expect(elevations[getCellIndex({ lat, lon })]).toBeCloseTo(expectedEle, -1);
+  const { sampleElevation } = createElevationSampler(paths.filter((path) => path.endsWith('.hgt')));
+
+  expect(sampleElevation({ lat, lon })).toBeCloseTo(expectedEle, -1);
 });
