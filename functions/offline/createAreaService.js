@@ -13,7 +13,7 @@ import { listAreaPlaces, readPlaceFiles, readTownsFile } from './areaCatalogue.j
 import { estimateTotal } from './estimateTotal.js';
 import { MAX_PACK_GRAPH_CELL_COUNT, PLACES_PER_PACK } from './limits.js';
 
-const TILE_SAMPLE_COUNT = 64;
+const TILE_SAMPLE_COUNT = 80;
 const GRAPH_SAMPLE_COUNT = 24;
 const PLACE_SAMPLE_COUNT = 16;
 const GRAPH_CACHE_BYTES = 64 * 1024 * 1024;
@@ -35,7 +35,7 @@ function listPlacePackPaths(bounds, summaries) {
 }
 
 /** Creates the service that describes offline areas and gives the files of their packs. */
-export function createAreaService({ database, cellStore, renderTile }) {
+export function createAreaService({ database, cellStore, tileRenderer }) {
   const graphReader = createCellReader({
     cellStore,
     layer: GRAPH_LAYER,
@@ -45,7 +45,7 @@ export function createAreaService({ database, cellStore, renderTile }) {
   function readTileFiles(tiles, version) {
     return pLimit(RENDER_CONCURRENCY).map(tiles, async (tile) => ({
       name: formatTileKey(tile),
-      bytes: await renderTile(tile, version),
+      bytes: await tileRenderer.renderTile(tile, version),
     }));
   }
 
@@ -67,12 +67,22 @@ export function createAreaService({ database, cellStore, renderTile }) {
     return startId === FIRST_ID ? [...files, await readTownsFile(database, bounds)] : files;
   }
 
+  /** Ordering the tiles makes an evenly spaced sample hold empty and busy ones in proportion. */
+  async function sortByDetail(tiles, version) {
+    const counts = await Promise.all(
+      tiles.map((tile) => tileRenderer.countRegionalFeatures(tile, version)),
+    );
+    return tiles
+      .map((tile, index) => ({ ...tile, featureCount: counts[index] }))
+      .sort((first, second) => first.featureCount - second.featureCount);
+  }
+
   async function estimateSizes({ tiles, graphKeys, summaries }, version) {
     const byCategory = summaries.toSorted((first, second) =>
       first.category.localeCompare(second.category),
     );
     const [tileBytes, graphBytes, placeBytes] = await Promise.all([
-      estimateTotal(tiles, TILE_SAMPLE_COUNT, async (tile) =>
+      estimateTotal(await sortByDetail(tiles, version), TILE_SAMPLE_COUNT, async (tile) =>
         sumFileBytes(await readTileFiles([tile], version)),
       ),
       estimateTotal(graphKeys, GRAPH_SAMPLE_COUNT, async (key) =>

@@ -1,10 +1,10 @@
 import { createFirestoreCellStore } from '../datasets/firestoreCellStore.js';
 import { getDatabase } from '../shared/firestore.js';
-import { renderTile } from '../tiles/services.js';
+import { tileRenderer } from '../tiles/services.js';
 import { createAreaService } from './createAreaService.js';
 
 export const areaService = createAreaService({
   database: getDatabase(),
   cellStore: createFirestoreCellStore(getDatabase()),
-  renderTile,
+  tileRenderer,
 });

@@ -44,21 +44,26 @@ function computeTransform(cell, tile) {
   };
 }
 
+/** Lists the features of `cell` that `tile` shows. */
+export function listTileFeatures(cell, tile) {
+  if (!cell.index) return [];
+  const { scale, offsetX, offsetY } = computeTransform(cell, tile);
+  return cell.index
+    .search(
+      (offsetX - STROKE_MARGIN_POINTS) / scale,
+      (offsetY - STROKE_MARGIN_POINTS) / scale,
+      (offsetX + TILE_POINT_SIZE + STROKE_MARGIN_POINTS) / scale,
+      (offsetY + TILE_POINT_SIZE + STROKE_MARGIN_POINTS) / scale,
+    )
+    .map((featureIndex) => cell.features[featureIndex])
+    .filter(({ minZoom }) => minZoom <= tile.z);
+}
+
 /** Returns a map from kind to `{ transform, features }` for the features that `tile` shows. */
 export function groupVisibleFeatures(cell, tile) {
-  const groups = new Map();
-  if (!cell.index) return groups;
   const transform = computeTransform(cell, tile);
-  const { scale, offsetX, offsetY } = transform;
-  const featureIndexes = cell.index.search(
-    (offsetX - STROKE_MARGIN_POINTS) / scale,
-    (offsetY - STROKE_MARGIN_POINTS) / scale,
-    (offsetX + TILE_POINT_SIZE + STROKE_MARGIN_POINTS) / scale,
-    (offsetY + TILE_POINT_SIZE + STROKE_MARGIN_POINTS) / scale,
-  );
-  for (const featureIndex of featureIndexes) {
-    const feature = cell.features[featureIndex];
-    if (feature.minZoom > tile.z) continue;
+  const groups = new Map();
+  for (const feature of listTileFeatures(cell, tile)) {
     if (!groups.has(feature.kind)) groups.set(feature.kind, { transform, features: [] });
     groups.get(feature.kind).features.push(feature);
   }

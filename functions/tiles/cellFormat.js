@@ -13,6 +13,7 @@ export const CELL_LEVELS = [
   { zoom: 10, minZoom: 11, maxZoom: 12 },
   { zoom: 12, minZoom: 13, maxZoom: 16 },
 ];
+export const REGIONAL_LEVEL = CELL_LEVELS[1];
 export const DETAIL_LEVEL = CELL_LEVELS.at(-1);
 
 export function findCellLevel(tileZoom) {
@@ -25,10 +26,18 @@ function mapLayer(layer, convertFeature) {
   );
 }
 
+function flattenPoints(points) {
+  const values = new Array(2 * points.length);
+  points.forEach(({ x, y }, index) => {
+    values[2 * index] = x;
+    values[2 * index + 1] = y;
+  });
+  return values;
+}
+
 function decodeFeature(feature) {
   const { kind, minZoom } = feature.properties;
-  const rings = feature.loadGeometry().map((points) => points.flatMap(({ x, y }) => [x, y]));
-  return { kind, minZoom, rings };
+  return { kind, minZoom, rings: feature.loadGeometry().map(flattenPoints) };
 }
 
 function decodeLabel(feature, cellTile) {

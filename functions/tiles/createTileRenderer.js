@@ -8,8 +8,8 @@ import { createCanvas } from '@napi-rs/canvas';
 import { createCellReader } from '../datasets/cellReader.js';
 import { getBaseCell } from './baseGeography.js';
 import { listTownLabels } from './baseTowns.js';
-import { groupVisibleFeatures } from './cell.js';
-import { decodeMapCell, findCellLevel, MAP_LAYER } from './cellFormat.js';
+import { groupVisibleFeatures, listTileFeatures } from './cell.js';
+import { decodeMapCell, findCellLevel, MAP_LAYER, REGIONAL_LEVEL } from './cellFormat.js';
 import { drawLabels } from './drawLabels.js';
 import { drawLayers } from './drawLayers.js';
 import { encodePng } from './encodePng.js';
@@ -39,10 +39,7 @@ function drawTile(tile, cells) {
   return canvas.data();
 }
 
-/**
- * Returns `renderTile(tile, version)`, which resolves to PNG bytes. It draws the map cells of the
- * dataset `version` over the base map, or the base map alone if `version` is null.
- */
+/** Creates the renderer of the map cells in `cellStore`. A null `version` is the base map alone. */
 export function createTileRenderer(cellStore) {
   const cellReader = createCellReader({
     cellStore,
@@ -51,15 +48,23 @@ export function createTileRenderer(cellStore) {
     decode: decodeMapCell,
   });
 
-  async function readMapCell(tile, version) {
-    const level = findCellLevel(tile.z);
-    if (!version || !level) return null;
+  async function readMapCell(tile, level, version) {
+    if (!version || !level || tile.z < level.zoom) return null;
     return cellReader.readCell(version, formatTileKey(getAncestorTile(tile, level.zoom)));
   }
 
-  return async function renderTile(tile, version) {
-    const mapCell = await readMapCell(tile, version);
+  /** Resolves to the PNG bytes of `tile`, drawn from the cells of the dataset `version`. */
+  async function renderTile(tile, version) {
+    const mapCell = await readMapCell(tile, findCellLevel(tile.z), version);
     const cells = mapCell ? [getBaseCell(tile), mapCell] : [getBaseCell(tile)];
     return encodePng(drawTile(tile, cells), TILE_PIXEL_SIZE);
-  };
+  }
+
+  /** Counts the regional features on `tile`: a cheap guide to how detailed its image is. */
+  async function countRegionalFeatures(tile, version) {
+    const mapCell = await readMapCell(tile, REGIONAL_LEVEL, version);
+    return mapCell ? listTileFeatures(mapCell, tile).length : 0;
+  }
+
+  return { renderTile, countRegionalFeatures };
 }

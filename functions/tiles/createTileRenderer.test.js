@@ -6,7 +6,7 @@ import { listTownLabels } from './baseTowns.js';
 import { createTileRenderer } from './createTileRenderer.js';
 import { COLORS } from './style.js';
 
-const renderTile = createTileRenderer(createMemoryCellStore());
+const { renderTile } = createTileRenderer(createMemoryCellStore());
 
 async function readBaseColor(coordinate, zoom) {
   const { tile, ...pixel } = locatePixel(coordinate, zoom);

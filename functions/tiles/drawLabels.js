@@ -7,9 +7,9 @@ import { COLORS, LABEL_HALO_WIDTH } from './style.js';
 const FONT_FAMILY = 'Inter';
 const FONT_FILES = ['600SemiBold/Inter_600SemiBold.ttf', '700Bold/Inter_700Bold.ttf'];
 
-const require = createRequire(import.meta.url);
+const { resolve: resolvePackageFile } = createRequire(import.meta.url);
 for (const file of FONT_FILES) {
-  GlobalFonts.registerFromPath(require.resolve(`@expo-google-fonts/inter/${file}`), FONT_FAMILY);
+  GlobalFonts.registerFromPath(resolvePackageFile(`@expo-google-fonts/inter/${file}`), FONT_FAMILY);
 }
 
 const measuringContext = createCanvas(1, 1).getContext('2d');

@@ -5,7 +5,7 @@ import { createTileRenderer } from './createTileRenderer.js';
 
 const readDataset = createActiveDatasetReader(getDatabase());
 
-export const renderTile = createTileRenderer(createFirestoreCellStore(getDatabase()));
+export const tileRenderer = createTileRenderer(createFirestoreCellStore(getDatabase()));
 
 /** Resolves to the version of the active dataset, or null before the first import. */
 export async function readDatasetVersion() {

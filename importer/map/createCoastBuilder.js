@@ -1,6 +1,6 @@
 import { isInBounds } from '@embellie/domain/geo';
 import { formatTileKey, parseTileKey, projectToWorld } from '@embellie/domain/tiles';
-import { CELL_LEVELS, DETAIL_LEVEL } from '../../functions/tiles/cellFormat.js';
+import { DETAIL_LEVEL, REGIONAL_LEVEL } from '../../functions/tiles/cellFormat.js';
 import { closeCoastline, isRing, projectOnBoundary } from './closeCoastline.js';
 import { AREA, LINE } from './createCellBuilder.js';
 import {
@@ -20,7 +20,6 @@ import {
 
 // The base map's coast is off by up to a few kilometres, so cells next to the coast are patched too.
 const NEIGHBORHOOD_MARGIN = 2 ** -DETAIL_LEVEL.zoom;
-const MIN_ZOOM = CELL_LEVELS[1].minZoom;
 
 /** Joins after clipping, because clipping splits a ring at its first point too. */
 function clipCoastline(lines, box) {
@@ -109,7 +108,7 @@ export function createCoastBuilder(spill) {
     for (const key of spill.listKeys()) {
       const lines = spill.read(key).map(toPoints);
       for (const feature of listCoastFeatures(parseTileKey(key), lines, extractBoxes)) {
-        cellBuilder.addFeature({ ...feature, minZoom: MIN_ZOOM });
+        cellBuilder.addFeature({ ...feature, minZoom: REGIONAL_LEVEL.minZoom });
       }
     }
   }

@@ -77,8 +77,12 @@ test('a tile in a pack equals the tile that getTile serves', async () => {
 
 describe('the area service', () => {
   const cellStore = createMemoryCellStore();
+  const tileRenderer = {
+    renderTile: async () => Buffer.of(0),
+    countRegionalFeatures: async () => 0,
+  };
   const createService = () =>
-    createAreaService({ database: getDatabase(), cellStore, renderTile: async () => Buffer.of(0) });
+    createAreaService({ database: getDatabase(), cellStore, tileRenderer });
 
   test('gives the graph cells that exist and leaves out the others', async () => {
     await cellStore.createWriter('v1').writeCell('graph', '0/1/2', Uint8Array.of(7));

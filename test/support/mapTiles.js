@@ -39,8 +39,8 @@ export async function buildMap(inputs) {
   const cellStore = createMemoryCellStore();
   const layers = { [MAP_LAYER]: createMapConsumer };
   await buildDataset({ layers, ...inputs, cellStore, version: VERSION });
-  const renderVersionTile = createTileRenderer(cellStore);
-  const renderTile = (tile) => renderVersionTile(tile, VERSION);
+  const renderer = createTileRenderer(cellStore);
+  const renderTile = (tile) => renderer.renderTile(tile, VERSION);
 
   return {
     cellStore,
