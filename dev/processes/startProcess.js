@@ -1,14 +1,16 @@
 import { createInterface } from 'node:readline';
+import { setTimeout as delay } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
 import { UsageError } from '../UsageError.js';
 
 const STOP_TIMEOUT_MS = 120_000;
+const OUTPUT_DRAIN_MS = 200;
 const REPORTED_LINE_COUNT = 30;
 
-function signalProcessGroup(pid, signal) {
+function killProcessGroup(pid) {
   try {
-    process.kill(-pid, signal);
+    process.kill(-pid, 'SIGKILL');
   } catch (error) {
     // Linux reports an empty group as ESRCH; macOS reports a group of zombies as EPERM.
     if (error.code !== 'ESRCH' && error.code !== 'EPERM') throw error;
@@ -42,7 +44,9 @@ export function startProcess(scope, { name, command, readyPattern, onLine, ...op
     });
   });
 
-  exit.then((status) => {
+  exit.then(async (status) => {
+    // The last output can arrive after the exit, and a descendant can keep the pipe open.
+    await delay(OUTPUT_DRAIN_MS);
     scope.fail(new UsageError(`${recentLines.join('\n')}\n${name} exited with status ${status}.`));
   });
   scope.defer(async () => {
@@ -52,7 +56,7 @@ export function startProcess(scope, { name, command, readyPattern, onLine, ...op
     subprocess.kill('SIGINT');
     await exit;
     clearTimeout(timer);
-    signalProcessGroup(subprocess.pid, 'SIGKILL');
+    if (subprocess.pid) killProcessGroup(subprocess.pid);
   });
   return ready;
 }
