@@ -42,7 +42,8 @@ export function buildNetwork({ sources, terrain, builtUp, towns, places }) {
   const mainRoads = sources.roads.map((road) => buildMainRoad(road, terrain));
   const villageTargets = towns.map(createVillageTarget).filter(isOnLand);
   const villageRoads = buildSpurs(terrain, mainRoads, villageTargets);
-  const streets = buildStreets(builtUp, [...lakeRings, ...sources.areas.map(({ ring }) => ring)]);
+  const rivers = sources.valleys.filter(({ waterway }) => waterway === 'river');
+  const streets = buildStreets(builtUp, { ...sources, rivers });
   const roads = addConnectedStreets([...mainRoads, ...villageRoads], streets, sources.roundabouts);
 
   const placeTargets = places.map((place) => createPlaceTarget(place, sources.accessPoints));

@@ -54,13 +54,18 @@ function listLatticeLines() {
 
 /**
  * Returns the streets around Annecy: a bent lattice, cut to the cells where the `builtUp` score is
- * positive and kept out of `excludedRings`. It thins out towards the edge of each town.
+ * positive and kept off `rivers`, `lakes` and `areas`. It thins out towards the edge of each town.
  */
-export function buildStreets(builtUp, excludedRings) {
+export function buildStreets(builtUp, { rivers, lakes, areas }) {
   const random = createRandom('streets');
-  const exclusions = excludedRings.map((ring) => ({ ring, bounds: computeBounds(ring) }));
+  const exclusions = [...lakes, ...areas].map(({ ring }) => ({
+    ring,
+    bounds: computeBounds(ring),
+  }));
+  const riverCells = new Set(rivers.flatMap(({ line }) => line.map(getCellIndex)));
   const isBuildable = (coordinate) =>
     builtUp[getCellIndex(coordinate)] > 0 &&
+    !riverCells.has(getCellIndex(coordinate)) &&
     !exclusions.some(
       ({ ring, bounds }) => isInBounds(coordinate, bounds) && isInRing(coordinate, ring),
     );
