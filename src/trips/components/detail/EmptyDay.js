@@ -12,6 +12,8 @@ export function EmptyDay({ trip }) {
   const { regenerate, isRegenerating } = useRegeneration(trip);
   const isTripEmpty = trip.stops.length === 0;
   const isPlannable = isTripEmpty && places?.length > 0;
+  // The offer of a wider radius, below, already explains this case.
+  if (isTripEmpty && places?.length === 0) return null;
 
   return (
     <Banner

@@ -56,13 +56,7 @@ export function RearrangementOffer({ trip, forecastDays }) {
         {...getConditionIcon(wetDay.weather.code)}
         title={title}
         message={t('trips.offer.benefit')}
-        action={
-          <Button
-            icon="swap-horizontal"
-            label={t('trips.offer.preview')}
-            onPress={() => setIsPreviewOpen(true)}
-          />
-        }
+        action={<Button label={t('trips.offer.preview')} onPress={() => setIsPreviewOpen(true)} />}
       />
       <Sheet
         isOpen={isPreviewOpen}

@@ -9,6 +9,7 @@ import { Screen } from '../../../ui/Screen.js';
 import { spacing } from '../../../ui/theme.js';
 import { ForecastStatus } from '../../../weather/components/ForecastStatus.js';
 import { WeatherCredit } from '../../../weather/components/WeatherCredit.js';
+import { useMapCoordinates } from '../../hooks/useMapCoordinates.js';
 import { useSelectedDay } from '../../hooks/useSelectedDay.js';
 import { useStopActions } from '../../hooks/useStopActions.js';
 import { useTripForecast } from '../../hooks/useTripForecast.js';
@@ -29,6 +30,10 @@ export function TripProgramme({ trip }) {
   const insets = useSafeAreaInsets();
   const forecast = useTripForecast(trip);
   const day = useSelectedDay(trip);
+  const mapCoordinates = useMapCoordinates(
+    trip,
+    trip.stops.map((stop) => stop.place),
+  );
   const stopActions = useStopActions(trip);
   const [movingPlace, setMovingPlace] = useState(null);
   // Waiting for a long press leaves scrolling and the back swipe to their own gestures.
@@ -39,7 +44,7 @@ export function TripProgramme({ trip }) {
     <View style={[styles.sections, styles.header]}>
       <MapCard
         height={MAP_HEIGHT}
-        fitCoordinates={day.mapCoordinates}
+        fitCoordinates={mapCoordinates}
         onExpand={() => navigation.navigate('TripMap', { tripId: trip.id, dayIndex })}
       >
         <TripLayer trip={trip} day={day} onPressStop={selectDay} />

@@ -3,9 +3,11 @@ import { planTrip } from '@embellie/domain/tripPlanning';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../ui/Button.js';
 import { EmptyState } from '../../../ui/EmptyState.js';
+import { spacing } from '../../../ui/theme.js';
 import { useLoadPlanningInput } from '../../hooks/useLoadPlanningInput.js';
 import { editTrip } from '../../store/tripActions.js';
 
@@ -39,6 +41,7 @@ export function WiderRadiusOffer({ trip }) {
           label={t('trips.nearby.widen', { radius: radiusKm })}
           isLoading={isWidening}
           onPress={widenRadius}
+          style={styles.button}
         />
       )}
       {trip.categories.length > 0 && (
@@ -51,3 +54,7 @@ export function WiderRadiusOffer({ trip }) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.gap },
+});

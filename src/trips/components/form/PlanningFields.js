@@ -9,7 +9,7 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { SegmentedControl } from '../../../ui/SegmentedControl.js';
 import { Switch } from '../../../ui/Switch.js';
 import { Text } from '../../../ui/Text.js';
-import { categoryStyles, spacing } from '../../../ui/theme.js';
+import { categoryStyles, colors, spacing } from '../../../ui/theme.js';
 
 /** The trip form's inputs to the planner: radius, interests and little-known places. */
 export function PlanningFields() {
@@ -25,7 +25,9 @@ export function PlanningFields() {
   return (
     <>
       <View style={styles.field}>
-        <Text variant="label">{radiusLabel}</Text>
+        <Text variant="label" color={colors.muted}>
+          {radiusLabel}
+        </Text>
         <SegmentedControl
           accessibilityLabel={radiusLabel}
           options={TRIP_RADII_KM.map((value) => ({ value, label: t('trips.form.km', { value }) }))}
@@ -35,7 +37,9 @@ export function PlanningFields() {
       </View>
       <View style={styles.field}>
         <View>
-          <Text variant="label">{t('trips.form.interests')}</Text>
+          <Text variant="label" color={colors.muted}>
+            {t('trips.form.interests')}
+          </Text>
           <Text variant="secondary">{t('trips.form.interestsHint')}</Text>
         </View>
         <View style={styles.chips}>

@@ -12,13 +12,14 @@ import { layout } from '../../../ui/layout.js';
 import { Screen } from '../../../ui/Screen.js';
 import { ScreenHeader } from '../../../ui/ScreenHeader.js';
 import { spacing } from '../../../ui/theme.js';
+import { useMapCoordinates } from '../../hooks/useMapCoordinates.js';
 import { useSelectedDay } from '../../hooks/useSelectedDay.js';
 import { useTripForecast } from '../../hooks/useTripForecast.js';
 import { describeTrip } from '../../tripText.js';
 import { DayTabs } from '../DayTabs.js';
 import { TripLayer } from './TripLayer.js';
 
-/** The trip's map at full size, over the pressed stop and the day tabs. */
+/** The trip's map at full size, fitted to the selected day, over the pressed stop and the day tabs. */
 export function FullTripMap({ trip, initialDayIndex }) {
   const { t } = useTranslation();
   const format = useFormatters();
@@ -26,6 +27,7 @@ export function FullTripMap({ trip, initialDayIndex }) {
   const openPlace = useOpenPlace();
   const forecast = useTripForecast(trip);
   const day = useSelectedDay(trip, initialDayIndex);
+  const mapCoordinates = useMapCoordinates(trip, day.places);
   const { selectDay } = day;
   const [pressedPlaceId, setPressedPlaceId] = useState(null);
   const place = day.places.find(({ id }) => id === pressedPlaceId) ?? day.places[0];
@@ -60,7 +62,7 @@ export function FullTripMap({ trip, initialDayIndex }) {
       }
     >
       <View style={layout.fill}>
-        <AppMap fitCoordinates={day.mapCoordinates}>
+        <AppMap fitCoordinates={mapCoordinates}>
           <TripLayer trip={trip} day={day} onPressStop={selectStop} />
         </AppMap>
         <MapLayerButton style={styles.layerButton} />

@@ -6,6 +6,8 @@ import { getDayColor } from '../../../ui/theme.js';
 
 const SELECTED_DAY_SIZE = 26;
 const OTHER_DAY_SIZE = 20;
+// Where the selected day's markers overlap, the earlier stop is on top.
+const TOP_Z_INDEX = 20;
 
 export const StopMarker = memo(function StopMarker({ place, dayIndex, number, ...props }) {
   const { isDaySelected, onPress } = props;
@@ -20,7 +22,7 @@ export const StopMarker = memo(function StopMarker({ place, dayIndex, number, ..
       textColor={text}
       text={number}
       size={isDaySelected ? SELECTED_DAY_SIZE : OTHER_DAY_SIZE}
-      zIndex={isDaySelected ? 2 : 1}
+      zIndex={isDaySelected ? Math.max(TOP_Z_INDEX - number, 2) : 1}
       accessibilityLabel={t('trips.stop.marker', { day: dayIndex + 1, number, name })}
       onPress={() => onPress(dayIndex, place)}
     />
