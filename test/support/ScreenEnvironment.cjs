@@ -1,6 +1,19 @@
 const { TestEnvironment } = require('jest-environment-node');
 
+/** Returns a function that restores the previous time zone. */
+function setProcessTimeZone(timeZone) {
+  const previousTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  process.env.TZ = timeZone;
+  return () => setProcessTimeZone(previousTimeZone);
+}
+
 /** Resolves the Node builds of the Firebase SDK, which can reach the emulators from Jest. */
 module.exports = class ScreenEnvironment extends TestEnvironment {
   customExportConditions = ['node', 'require'];
+
+  async setup() {
+    await super.setup();
+    // A test has only a copy of `process.env`, where setting TZ has no effect.
+    this.global.setProcessTimeZone = setProcessTimeZone;
+  }
 };
