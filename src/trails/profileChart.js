@@ -10,8 +10,8 @@ import { area, line } from 'd3-shape';
 const MIN_ELEVATION_SPAN_M = 150;
 const VERTICAL_MARGIN = 10;
 const SAMPLE_SPACING = 2;
-// On a long trail, neighbouring 100 m sections share a colour so that each is this many points wide.
-const MIN_STRETCH_WIDTH = 3;
+// Neighbouring 100 m sections share the colour of their mean slope, in groups this many points wide.
+const MIN_STRETCH_WIDTH = 9;
 const MAX_ELEVATION_TICK_COUNT = 4;
 const MIN_DISTANCE_TICK_SPACING = 44;
 // The label of the total distance takes the right end of the axis.

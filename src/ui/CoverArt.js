@@ -5,7 +5,7 @@ import { SvgXml } from 'react-native-svg';
 import { createCoverSvg } from './covers/createCoverSvg.js';
 
 /** A category's illustration, cropped to the size in `style` and varied by `seed`. */
-export function CoverArt({ category, seed, palette, style, children }) {
+export function CoverArt({ category, seed, palette, style }) {
   const gradientId = useId();
   const xml = useMemo(
     () => createCoverSvg({ category, seed, palette, gradientId }),
@@ -17,7 +17,6 @@ export function CoverArt({ category, seed, palette, style, children }) {
       <View style={StyleSheet.absoluteFill}>
         <SvgXml xml={xml} width="100%" height="100%" />
       </View>
-      {children}
     </View>
   );
 }

@@ -34,7 +34,6 @@ export const colors = {
   positionHalo: 'rgba(37, 99, 235, 0.2)',
   clusterHalo: 'rgba(26, 28, 34, 0.2)',
   overlay: 'rgba(13, 15, 20, 0.88)',
-  coverShade: 'rgba(13, 15, 20, 0.4)',
   cardVeil: 'rgba(26, 28, 34, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   white: '#FFFFFF',

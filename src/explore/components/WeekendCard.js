@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { PlaceCover } from '../../places/components/PlaceCover.js';
+import { useDistanceLabel } from '../../places/hooks/useDistanceLabel.js';
 import { Badge } from '../../ui/Badge.js';
 import { Card } from '../../ui/Card.js';
 import { layout } from '../../ui/layout.js';
@@ -19,9 +20,9 @@ export const WEEKEND_CARD_WIDTH = 164;
 
 export const WeekendCard = memo(function WeekendCard({ place, onPress }) {
   const { t } = useTranslation();
-  const { formatDate, formatLength, formatTemperature, language } = useFormatters();
+  const { formatDate, formatTemperature, language } = useFormatters();
   const day = findBestWeekendDay(useAreaForecast(place).days, place);
-  const distance = formatLength(place.distanceKm * 1000);
+  const distance = useDistanceLabel(place);
   const hasRating = place.ratingCount > 0;
 
   return (

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { IconText } from '../../ui/IconText.js';
-import { Text } from '../../ui/Text.js';
+import { Banner } from '../../ui/Banner.js';
 import { colors } from '../../ui/theme.js';
 
 /** The latest start that reaches the `finish` coordinate before sunset. */
@@ -18,18 +17,16 @@ export const DaylightAdvice = memo(function DaylightAdvice({ finish, durationMin
 
   if (!daylight) {
     return (
-      <IconText variant="body" icon="weather-night" iconColor={colors.sun}>
-        {t('trails.daylight.tooLong')}
-      </IconText>
+      <Banner icon="weather-night" iconColor={colors.sun} message={t('trails.daylight.tooLong')} />
     );
   }
   const day = toCalendarDate(daylight.latestStart) === toCalendarDate(now) ? 'today' : 'tomorrow';
   return (
-    <IconText variant="body" icon="weather-sunset-down" iconColor={colors.sun}>
-      <Text variant="bodyStrong">
-        {t(`trails.daylight.${day}`, { time: formatTime(daylight.latestStart) })}
-      </Text>{' '}
-      {t('trails.daylight.purpose', { time: formatTime(daylight.sunset) })}
-    </IconText>
+    <Banner
+      icon="weather-sunset-down"
+      iconColor={colors.sun}
+      title={t(`trails.daylight.${day}`, { time: formatTime(daylight.latestStart) })}
+      message={t('trails.daylight.purpose', { time: formatTime(daylight.sunset) })}
+    />
   );
 });

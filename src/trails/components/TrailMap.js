@@ -18,7 +18,11 @@ export function TrailMap({ segments, isLoop, isExpanded, onToggleExpanded, onBac
   const { top } = useSafeAreaInsets();
   const height = top + useWindowDimensions().height * WINDOW_HEIGHT_SHARE + radii.card;
   const coordinates = useMemo(() => segments.flat(), [segments]);
-  const padding = { top: top + (isExpanded ? TOUCH_TARGET : 0), bottom: radii.card + spacing.xs };
+  // The track stays clear of the buttons: below them on a tall map, between them on a short one.
+  const buttonPadding = isExpanded
+    ? { top: top + TOUCH_TARGET }
+    : { top, left: TOUCH_TARGET, right: TOUCH_TARGET };
+  const padding = { ...buttonPadding, bottom: radii.card + spacing.xs };
 
   return (
     <View style={isExpanded ? layout.fill : { height }}>

@@ -21,6 +21,8 @@ import { TrailFigures } from './TrailFigures.js';
 import { TrailMap } from './TrailMap.js';
 import { TrailNotices } from './TrailNotices.js';
 
+const LONG_NAME_LENGTH = 40;
+
 /** The layout of Trail Detail. The map stays in view, so that it can follow the profile's cursor. */
 export function TrailPage({ place, trail, segments, profile, onBack }) {
   const { t } = useTranslation();
@@ -54,7 +56,11 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
           contentContainerStyle={[layout.page, styles.content, { paddingBottom }]}
         >
           <View style={layout.row}>
-            <Text role="heading" variant="screen" style={layout.fill}>
+            <Text
+              role="heading"
+              variant={name.length > LONG_NAME_LENGTH ? 'section' : 'screen'}
+              style={layout.fill}
+            >
               {name}
             </Text>
             <DifficultyBadge difficulty={trail.difficulty} />

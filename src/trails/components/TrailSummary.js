@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { layout } from '../../ui/layout.js';
 import { Skeleton } from '../../ui/Skeleton.js';
 import { Text } from '../../ui/Text.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { useOpenTrail } from '../hooks/useOpenTrail.js';
 import { useTrail } from '../hooks/useTrail.js';
 import { DifficultyBadge } from './DifficultyBadge.js';
 import { PROFILE_THUMBNAIL_HEIGHT, ProfileThumbnail } from './ProfileThumbnail.js';
@@ -19,17 +19,14 @@ import { TrailFigures } from './TrailFigures.js';
  */
 export function TrailSummary({ place }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTrail = useOpenTrail(place);
   const { trail, profile, error } = useTrail(place.id);
   const { trailPreview: preview, durationMin } = place;
   const isProfileLoading = preview.ascentM !== null && !trail && !error;
   const shape = trail?.isLoop ? t('trails.loop') : t('trails.title');
 
   return (
-    <Card
-      onPress={() => navigation.navigate('TrailDetail', { placeId: place.id, summary: place })}
-      style={styles.card}
-    >
+    <Card onPress={openTrail} style={styles.card}>
       <View style={layout.row}>
         <Text variant="card" style={layout.fill}>
           {preview.isPartial ? t('trails.partial.title') : shape}

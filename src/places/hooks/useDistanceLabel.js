@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters.js';
+
+/** Says how far a place is, or returns null. Beside a trail, a bare figure would read as its length. */
+export function useDistanceLabel({ category, distanceKm }) {
+  const { t } = useTranslation();
+  const { formatLength } = useFormatters();
+
+  if (!Number.isFinite(distanceKm)) return null;
+  const distance = formatLength(distanceKm * 1000);
+  return category === 'trail' ? t('trails.away', { distance }) : distance;
+}
