@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 export const MAX_MARKER_COUNT = 100;
 
-const CLUSTER_OPTIONS = { radius: 40, extent: 256, maxZoom: 17 };
+const CLUSTER_OPTIONS = { radius: 36, extent: 256, maxZoom: 17 };
 
 export function createClusterIndex(places) {
   const features = places.map((place) => ({

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton.js';
@@ -11,6 +11,8 @@ import { layout } from './layout.js';
 import { Text } from './Text.js';
 import { colors, radii, spacing } from './theme.js';
 import { useBackHandler } from './useBackHandler.js';
+
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 /** The open state of a Sheet: its backdrop and its draggable panel. */
 export function SheetPanel({ onClose, title, footer, children }) {
@@ -25,7 +27,7 @@ export function SheetPanel({ onClose, title, footer, children }) {
   useBackHandler(true, onClose);
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <Animated.View aria-modal exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
         <Pressable aria-hidden style={layout.fill} onPress={() => sheetRef.current.close()} />
       </Animated.View>
@@ -60,7 +62,7 @@ export function SheetPanel({ onClose, title, footer, children }) {
           {footer && <View style={layout.row}>{footer}</View>}
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </Animated.View>
   );
 }
 

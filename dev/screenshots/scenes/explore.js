@@ -29,11 +29,12 @@ export const scenes = {
   },
 
   async search(preview) {
-    const { open, capture, pressButton, t } = preview;
+    const { open, capture, pressButton, t, waitForText } = preview;
     await open();
     await typeSearch(preview, 'st malo');
+    await waitForText(t('explore.furtherAway'));
     await capture('search-results');
-    await pressButton(/^Saint-Malo/);
+    await pressButton(/^Saint-Malo .*, FR$/);
     await capture('searched-town');
     await typeSearch(preview, '');
     await capture('recent-searches');

@@ -21,6 +21,7 @@ export const CarouselCard = memo(function CarouselCard({ place, width, isSelecte
     <PlaceRow
       place={place}
       coverSize={104}
+      aria-selected={isSelected}
       onPress={onPress}
       style={[styles.card, { width }, isSelected && styles.selected]}
     >

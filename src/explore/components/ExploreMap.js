@@ -17,6 +17,7 @@ import { ResultMarkers } from './ResultMarkers.js';
 import { SearchControls } from './SearchControls.js';
 import { SearchResults } from './SearchResults.js';
 
+const FRAMED_PLACE_COUNT = 30;
 const CONTROLS_HEIGHT = 112;
 const CAROUSEL_HEIGHT = 144;
 
@@ -28,7 +29,7 @@ export function ExploreMap({ explore }) {
   const viewportRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const [hasPanned, setHasPanned] = useState(false);
-  const resultCoordinates = useResultCoordinates(explore);
+  const resultCoordinates = useResultCoordinates(explore, FRAMED_PLACE_COUNT);
   const selectedPlace = results.places.find(({ id }) => id === selectedId) ?? results.places[0];
   const selectMarker = useCallback((place) => setSelectedId(place.id), []);
 

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../ui/Banner.js';
 import { Button } from '../../ui/Button.js';
 import { CoverFan } from '../../ui/CoverFan.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { LoadingState } from '../../ui/LoadingState.js';
 import { Text } from '../../ui/Text.js';
-import { TextLink } from '../../ui/TextLink.js';
 import { TownSearch } from './TownSearch.js';
 
 /** Asks where to search: explains the location permission before its prompt, or finds a town. */
@@ -42,11 +40,18 @@ export function OriginPrompt({ explore }) {
         {t('explore.whereToExplore')}
       </Text>
       <TownSearch autoFocus={isTownPreferred} onSelect={chooseTown}>
-        <Banner
+        <EmptyState
           icon="crosshairs-off"
+          title={t('explore.noLocation')}
           message={status === 'unavailable' ? t('explore.noFix') : t('explore.locationOff')}
-          action={<TextLink label={t('explore.locateMe')} onPress={choosePosition} />}
-        />
+        >
+          <Button
+            variant="text"
+            label={t('explore.useLocation')}
+            isLoading={isLocating}
+            onPress={choosePosition}
+          />
+        </EmptyState>
       </TownSearch>
     </>
   );

@@ -1,5 +1,5 @@
 import { isFavourableDay } from '@embellie/domain/weather';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { layout } from '../../ui/layout.js';
@@ -17,12 +17,19 @@ export function ResultList({ explore }) {
   const { origin, filters, parameters, query, results, openPlace } = explore;
   const towns = useTownSearch(query, origin.center).towns.slice(0, MAX_TOWN_COUNT);
   const listRef = useRef(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const searchKey = JSON.stringify(parameters);
   const selectDay = filters.favourableWeatherOnly ? findFavourableDay : undefined;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
+
+  async function refreshResults() {
+    setIsRefreshing(true);
+    await results.refetch();
+    setIsRefreshing(false);
+  }
 
   return (
     <FlatList
@@ -39,9 +46,12 @@ export function ResultList({ explore }) {
       keyboardShouldPersistTaps="handled"
       onEndReached={() => !results.error && results.loadMore()}
       refreshControl={
-        <RefreshControl refreshing={false} tintColor={colors.muted} onRefresh={results.refetch} />
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.muted}
+          onRefresh={refreshResults}
+        />
       }
-      style={results.isReplacing && results.places.length > 0 && styles.outdated}
       contentContainerStyle={[layout.page, styles.content]}
     />
   );
@@ -49,5 +59,4 @@ export function ResultList({ explore }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  outdated: { opacity: 0.6 },
 });

@@ -30,7 +30,7 @@ export function ResultListHeader({ explore, towns }) {
       {results.places.length > 0 && (
         <SectionTitle
           title={t(`explore.sortTitles.${filters.sortBy}`)}
-          detail={totalCount && t('explore.placeCount', { count: totalCount })}
+          detail={totalCount > 0 && t('explore.placeCount', { count: totalCount })}
         />
       )}
     </View>

@@ -18,9 +18,8 @@ function listUniquePlaces(pages) {
  */
 export function usePlaceSearch(parameters, minPlaceCount = 0) {
   const query = useSearchPlacesInfiniteQuery(parameters ?? skipToken);
-  const { data, currentData, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  // The previous results stay on screen while the next ones load.
-  const pages = (isFetching ? data : currentData)?.pages ?? NO_PAGES;
+  const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const pages = currentData?.pages ?? NO_PAGES;
   const places = useMemo(() => listUniquePlaces(pages), [pages]);
   const error = isFetching ? undefined : query.error;
   const canLoadMore = hasNextPage && !isFetching;
@@ -35,7 +34,7 @@ export function usePlaceSearch(parameters, minPlaceCount = 0) {
     firstPage: pages[0],
     error,
     isFetching,
-    isReplacing: isFetching && !currentData,
+    isLoading: isFetching && !currentData,
     canLoadMore,
     loadMore: () => canLoadMore && fetchNextPage(),
     refetch,

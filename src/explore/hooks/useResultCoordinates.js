@@ -4,16 +4,16 @@ import { useMemo } from 'react';
 import { listBoundsCorners } from '../../map/regions.js';
 
 /**
- * Returns what a map of the results should show: their first page, so that paging never moves the
- * map, or the search circle when it is empty. Returns undefined while new results are loading.
+ * Returns what a map of the results should frame: the origin and the first `placeCount` results, or
+ * the search circle when there are none. Loading another page does not change the array.
  */
-export function useResultCoordinates({ origin, filters, results }) {
+export function useResultCoordinates({ origin, filters, results }, placeCount) {
   const { lat, lon } = origin.center;
-  const { firstPage, isReplacing } = results;
+  const { firstPage, isLoading } = results;
 
   return useMemo(() => {
-    if (isReplacing) return undefined;
-    if (firstPage?.places.length) return [{ lat, lon }, ...firstPage.places];
+    if (isLoading) return undefined;
+    if (firstPage?.places.length) return [{ lat, lon }, ...firstPage.places.slice(0, placeCount)];
     return listBoundsCorners(computeCircleBounds({ lat, lon }, filters.radiusKm));
-  }, [firstPage, isReplacing, lat, lon, filters.radiusKm]);
+  }, [firstPage, isLoading, lat, lon, filters.radiusKm, placeCount]);
 }

@@ -15,5 +15,5 @@ export function useWeekendPlaces(parameters) {
     [results.places, forecast.days],
   );
 
-  return { places, forecast, results, isLoading: results.isReplacing || forecast.isLoading };
+  return { places, forecast, results, isLoading: results.isLoading || forecast.isLoading };
 }

@@ -23,7 +23,7 @@ function createTownSearchRequest(parameters) {
   return { send: (services) => callFunction(services, 'searchTowns', parameters) };
 }
 
-export const searchApi = api.injectEndpoints({
+export const searchApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({
   endpoints: (build) => ({
     searchPlaces: build.infiniteQuery({
       infiniteQueryOptions: {
@@ -31,6 +31,7 @@ export const searchApi = api.injectEndpoints({
         getNextPageParam: (lastPage) => lastPage.nextCursor,
       },
       query: createPlaceSearchRequest,
+      providesTags: ['Place'],
     }),
     searchTowns: build.query({ query: createTownSearchRequest }),
   }),

@@ -13,7 +13,7 @@ import { PlaceHeading } from './PlaceHeading.js';
 import { PlaceSections } from './PlaceSections.js';
 import { PlaceTopBar } from './PlaceTopBar.js';
 
-const COVER_HEIGHT = 210;
+const COVER_HEIGHT = 236;
 
 /** The layout of Place Detail. `notice` goes between the heading and the sections. */
 export function PlacePage({ place, notice, onBack }) {

@@ -13,12 +13,16 @@ import { PlaceCaption } from './PlaceCaption.js';
 import { PlaceCover } from './PlaceCover.js';
 
 /** A place summary in a list. `children` go under its text, and `trailing` on its right. */
-export function PlaceRow({ place, onPress, trailing, coverSize = 72, style, children }) {
+export function PlaceRow({ place, onPress, trailing, coverSize = 72, style, children, ...props }) {
   const { language } = useFormatters();
   const locality = getLocalizedLocality(place, language);
 
   return (
-    <Card onPress={onPress && (() => onPress(place))} style={[layout.row, styles.row, style]}>
+    <Card
+      onPress={onPress && (() => onPress(place))}
+      style={[layout.row, styles.row, style]}
+      {...props}
+    >
       <PlaceCover place={place} style={[styles.cover, { width: coverSize, height: coverSize }]} />
       <View style={styles.text}>
         <Text variant="card" numberOfLines={2}>

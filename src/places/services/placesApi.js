@@ -1,13 +1,14 @@
 import { readDocument } from '../../services/readFirestore.js';
 import { api } from '../../store/api.js';
 
-export const placesApi = api.injectEndpoints({
+export const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({
   endpoints: (build) => ({
     getPlace: build.query({
       query: (placeId) => ({
         send: (services) => readDocument(services, `places/${placeId}`),
         copyKey: `places/${placeId}`,
       }),
+      providesTags: ['Place'],
     }),
   }),
 });

@@ -1,0 +1,351 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
+import { createFakeMap } from '../support/createFakeMap.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import { seedCatalogue } from '../support/seedCatalogue.js';
+import { setWeather } from '../support/weather.js';
+
+const HOUR_MS = 3_600_000;
+const NO_PLACES_MESSAGE = 'No places match. Widen the distance or clear filters.';
+
+const HOME = { lat: 49.7, lon: 4.2 };
+const CASTLE = {
+  name: 'Aubry Castle',
+  category: 'castle',
+  lat: 49.72,
+  lon: 4.2,
+  popularity: 20,
+  description: 'A keep above the river.',
+};
+const LAKE = { name: 'Brume Lake', category: 'lake', lat: 49.7, lon: 4.3, popularity: 90 };
+const DISTANT_CAVE = { name: 'Corvol Cave', category: 'cave', lat: 49.35, lon: 4.2 };
+const DISTANT_TOWN = { name: 'Zéphyrville', lat: 49.34, lon: 4.2 };
+
+const CROWDED_AREA = { lat: 47.2, lon: 3.9 };
+const CROWDED_PLACES = Array.from({ length: 60 }, (_, index) => ({
+  name: `Lookout ${index + 1}`,
+  category: 'viewpoint',
+  lat: CROWDED_AREA.lat + (index + 1) / 2000,
+  lon: CROWDED_AREA.lon,
+  popularity: index + 1,
+}));
+
+const RAINY_DAY = { precipMm: 9, tMin: 6, tMax: 11, code: 63, windKmh: 30, uvMax: 1 };
+const FINE_DAY = { precipMm: 0, tMin: 14, tMax: 22, code: 0, windKmh: 12, uvMax: 7 };
+
+let castleId;
+
+beforeAll(async () => {
+  await setWeather(CASTLE, { everyDay: RAINY_DAY, days: [FINE_DAY] });
+  await setWeather(LAKE, { everyDay: RAINY_DAY });
+  await setWeather(HOME, { everyDay: FINE_DAY });
+  await setWeather(CROWDED_AREA, { everyDay: FINE_DAY });
+  const { places } = await seedCatalogue({
+    places: [CASTLE, LAKE, DISTANT_CAVE, ...CROWDED_PLACES],
+    towns: [DISTANT_TOWN],
+  });
+  castleId = places[0].id;
+});
+
+async function openExplore({ position = HOME, permissionStatus, ...overrides } = {}) {
+  const location = createSimulatedLocation({ position, permissionStatus });
+  const services = createTestServices({ location, ...overrides });
+  await renderApp(services);
+  return services;
+}
+
+const findPlace = ({ name }) => screen.findByRole('button', { name: new RegExp(`^${name}`) });
+const queryPlace = ({ name }) => screen.queryByRole('button', { name: new RegExp(`^${name}`) });
+const listResultNames = () =>
+  screen.getByTestId('explore-results').props.data.map(({ name }) => name);
+const setOnline = (services, isOnline) =>
+  act(async () => services.connectivity.setOnline(isOnline));
+
+async function typeSearch(text) {
+  const field = await screen.findByRole('searchbox');
+  await act(async () => fireEvent(field, 'focus'));
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+async function openCastle() {
+  await userEvent.press(await findPlace(CASTLE));
+  await screen.findByText('Best day: today');
+}
+
+async function openMap(options) {
+  const services = await openExplore(options);
+  await findPlace(CASTLE);
+  await pressButton('Map');
+  return services;
+}
+
+describe('list', () => {
+  test('shows the places within 25 km, nearest first', async () => {
+    await openExplore();
+
+    expect(await findPlace(CASTLE)).toHaveTextContent(/Castle · 2\.2 km/);
+    expect(listResultNames()).toEqual(['Aubry Castle', 'Brume Lake']);
+  });
+
+  test("shows the weather of a place's area on its row", async () => {
+    await openExplore();
+
+    expect(await within(await findPlace(CASTLE)).findByLabelText(/sunny, 22°$/)).toBeVisible();
+  });
+
+  test('sorts by popularity', async () => {
+    await openExplore();
+
+    await pressButton('Popular');
+
+    await screen.findByText('Most popular');
+    expect(listResultNames()).toEqual(['Brume Lake', 'Aubry Castle']);
+  });
+
+  test('filters by category', async () => {
+    await openExplore();
+
+    await pressButton('Type');
+    await pressButton('Lake');
+
+    await waitFor(() => expect(listResultNames()).toEqual(['Brume Lake']));
+  });
+
+  test('filters by good weather', async () => {
+    await openExplore();
+
+    await pressButton('Good weather');
+
+    await waitFor(() => expect(listResultNames()).toEqual(['Aubry Castle']));
+  });
+
+  test('filters by little-known places', async () => {
+    await openExplore();
+
+    await pressButton('Little-known');
+
+    await waitFor(() => expect(listResultNames()).toEqual(['Aubry Castle']));
+  });
+
+  test('offers a wider distance when no place matches', async () => {
+    await openExplore({ position: { lat: 49.05, lon: 4.2 } });
+    await screen.findByText(NO_PLACES_MESSAGE);
+
+    await pressButton('Widen to 50 km');
+
+    expect(await findPlace(DISTANT_CAVE)).toBeVisible();
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await openExplore({ position: CROWDED_AREA });
+
+    await pressButton('Show more places');
+
+    await waitFor(() => expect(listResultNames()).toHaveLength(60));
+  });
+
+  test('picks a popular place for the weekend, beyond the first page', async () => {
+    await openExplore({ position: CROWDED_AREA });
+
+    await screen.findByText('Best this weekend');
+
+    expect(await screen.findByText('Lookout 60')).toBeVisible();
+  });
+
+  test('shows the stored results, with their age, after an offline restart', async () => {
+    const services = await openExplore();
+    await findPlace(CASTLE);
+
+    await setOnline(services, false);
+    await restartApp(services);
+
+    expect(await screen.findByText('Saved copy, updated just now')).toBeVisible();
+    expect(queryPlace(CASTLE)).toBeVisible();
+  });
+
+  test('does not report a failed search as an empty one', async () => {
+    const services = await openExplore();
+    await findPlace(CASTLE);
+
+    await setOnline(services, false);
+    await pressButton('Popular');
+
+    expect(await screen.findByText('You are offline')).toBeVisible();
+    expect(screen.queryByText(NO_PLACES_MESSAGE)).toBeNull();
+  });
+});
+
+describe('search', () => {
+  test('offers a match beyond the radius', async () => {
+    await openExplore();
+
+    await typeSearch('corvol');
+
+    await screen.findByText('Further away');
+    expect(queryPlace(DISTANT_CAVE)).toBeVisible();
+  });
+
+  test('lists a chosen town among the recent searches', async () => {
+    await openExplore();
+    await typeSearch('zephyrville');
+    await pressButton(/^Zéphyrville/);
+    await screen.findByText('Near Zéphyrville');
+
+    await typeSearch('');
+
+    expect(screen.getByRole('button', { name: /^Zéphyrville/ })).toBeVisible();
+  });
+});
+
+describe('location', () => {
+  test('explains the permission before asking for it', async () => {
+    const { location } = await openExplore({ permissionStatus: 'undetermined' });
+    await screen.findByText('Where shall we go?');
+    expect(await location.getPermission()).toMatchObject({ status: 'undetermined' });
+
+    await pressButton('Use my location');
+
+    expect(await findPlace(CASTLE)).toBeVisible();
+  });
+
+  test('uses the searched town, also after a restart, when location is denied', async () => {
+    const services = await openExplore({ permissionStatus: 'denied' });
+    await typeSearch('zephyrville');
+    await pressButton(/^Zéphyrville/);
+    await findPlace(DISTANT_CAVE);
+
+    await restartApp(services);
+
+    expect(await findPlace(DISTANT_CAVE)).toBeVisible();
+  });
+});
+
+describe('map', () => {
+  test("selects a place's card when its marker is pressed", async () => {
+    await openMap();
+
+    await userEvent.press(screen.getByLabelText('Brume Lake'));
+
+    expect(await findPlace(LAKE)).toBeSelected();
+  });
+
+  test('moves to a place when its card is swiped into view', async () => {
+    const { map } = await openMap();
+    const carousel = screen.getByTestId('explore-carousel');
+
+    await userEvent.scrollTo(carousel, { x: carousel.props.snapToInterval });
+
+    await waitFor(() =>
+      expect(map.cameraCommands.at(-1)).toEqual({
+        camera: { center: { latitude: 49.7, longitude: 4.3 } },
+      }),
+    );
+  });
+
+  test('searches the area that the user panned to', async () => {
+    await openMap();
+    const region = { latitude: 49.35, longitude: 4.2, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+
+    fireEvent(screen.getByTestId('map'), 'panDrag');
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region);
+    await pressButton('Search this area');
+
+    expect(await findPlace(DISTANT_CAVE)).toBeVisible();
+  });
+
+  test('renders no marker again on a keystroke', async () => {
+    const { map } = await openMap();
+    const renderCount = map.markerRenders.length;
+
+    await typeSearch('a');
+
+    expect(map.markerRenders).toHaveLength(renderCount);
+  });
+
+  test('shows our tiles, uncached, on the outdoor map', async () => {
+    const { functionsUrl } = await openMap();
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Outdoor map' }));
+
+    const tiles = screen.getByTestId('map-tiles');
+    expect(tiles).toHaveProp('urlTemplate', `${functionsUrl}/getTile/{z}/{x}/{y}.png`);
+    expect(tiles).not.toHaveProp('tileCachePath');
+  });
+
+  test('shows a message instead of the map in a build without a maps key', async () => {
+    await openMap({ map: createFakeMap({ isAvailable: false }) });
+
+    expect(screen.getByText('The map is not available in this version of the app.')).toBeVisible();
+    expect(screen.queryByTestId('map')).toBeNull();
+  });
+});
+
+describe('place detail', () => {
+  test('shows the description, the best day, and its wind and UV', async () => {
+    await openExplore();
+
+    await openCastle();
+
+    expect(await screen.findByText('A keep above the river.')).toBeVisible();
+    expect(screen.getByText('22° and dry, light wind')).toBeVisible();
+    expect(screen.getByText('12 km/h')).toBeVisible();
+    expect(screen.getByText('UV 7')).toBeVisible();
+  });
+
+  test('shows the rain of a pressed day', async () => {
+    await openExplore();
+    await openCastle();
+    const rainyDays = screen.getAllByRole('button', { name: /rain, 11°$/ });
+
+    await userEvent.press(rainyDays[0]);
+
+    expect(rainyDays).toHaveLength(6);
+    expect(screen.getByText('9 mm')).toBeVisible();
+  });
+
+  test('keeps the filters, the list and the map region after going back', async () => {
+    const { map } = await openExplore();
+    await pressButton('Popular');
+    await screen.findByText('Most popular');
+    const list = screen.getByTestId('explore-results');
+    await openCastle();
+    const commandCount = map.cameraCommands.length;
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Popular' })).toBeSelected();
+    expect(screen.getByTestId('explore-results') === list).toBe(true);
+    expect(map.cameraCommands).toHaveLength(commandCount);
+  });
+
+  test('shows the stored forecast with its age when offline', async () => {
+    const services = await openExplore();
+    await openCastle();
+
+    await setOnline(services, false);
+    await restartApp({ ...services, clock: { now: () => Date.now() + 5 * HOUR_MS } });
+    await act(async () => services.linking.receiveUrl(`embellie://place/${castleId}`));
+
+    expect(await screen.findByText('Weather updated 5 h ago')).toBeVisible();
+  });
+
+  test('says that the weather is unavailable offline without a stored forecast', async () => {
+    const services = await openExplore();
+    const row = await findPlace(CASTLE);
+
+    await setOnline(services, false);
+    await userEvent.press(row);
+
+    expect(await screen.findByText('Weather unavailable offline')).toBeVisible();
+  });
+
+  test('says when a linked place no longer exists', async () => {
+    const { linking } = await openExplore();
+
+    await act(async () => linking.receiveUrl('embellie://place/removed'));
+
+    expect(await screen.findByText('This place is no longer available.')).toBeVisible();
+  });
+});
