@@ -1,4 +1,4 @@
-// A cell is an immutable document holding a sorted array of `[key, value]` entries. Its id is a
+// A cell is an immutable document holding sorted `keys` and their `values`. Its id is a
 // hash of its content, so a cached cell is never stale.
 import { createHash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
@@ -24,7 +24,12 @@ async function loadCell(database, cellId) {
   const snapshot = await getCellReference(database, cellId).get();
   if (!snapshot.exists) throw new StaleManifestError(`Search cell ${cellId} does not exist`);
   const json = gunzipSync(snapshot.get('entries')).toString();
-  return { entries: JSON.parse(json), size: json.length };
+  const entries = JSON.parse(json);
+  return {
+    keys: entries.map(([key]) => key),
+    values: entries.map(([, value]) => value),
+    size: json.length,
+  };
 }
 
 function getCache(database) {
@@ -40,9 +45,9 @@ function getCache(database) {
   return cachesByDatabase.get(database);
 }
 
-/** Returns the entries of a cell. They are shared between requests and must not be changed. */
-export async function readCellEntries(database, cellId) {
-  return (await getCache(database).fetch(cellId)).entries;
+/** Returns `{ keys, values }`. They are shared between requests and must not be changed. */
+export function readCell(database, cellId) {
+  return getCache(database).fetch(cellId);
 }
 
 export function evictCell(database, cellId) {

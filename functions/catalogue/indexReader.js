@@ -1,7 +1,7 @@
 // An index is a sorted map from string keys to JSON values, partitioned into cells by key range.
 // Its manifest lists the cells as `{ startKey, id }`. Every request reads the manifest, which is
 // the revision check; the cells come from the instance's cache.
-import { readCellEntries, StaleManifestError } from './cellStore.js';
+import { readCell, StaleManifestError } from './cellStore.js';
 
 const MANIFEST_COLLECTION = 'searchIndexes';
 const MAX_READ_ATTEMPTS = 5;
@@ -57,9 +57,21 @@ function listCellsOfPrefix(index, prefix, maxCellCount) {
   return index.cells.slice(firstPosition, Math.min(endPosition, firstPosition + maxCellCount));
 }
 
-async function readEntriesByCell(database, cells) {
-  const readCell = async (cell) => [cell, await readCellEntries(database, cell.id)];
-  return new Map(await Promise.all([...new Set(cells)].map(readCell)));
+async function readContentsByCell(database, cells) {
+  const readContent = async (cell) => [cell, await readCell(database, cell.id)];
+  return new Map(await Promise.all([...new Set(cells)].map(readContent)));
+}
+
+function sliceValues({ keys, values }, prefix) {
+  const endKey = prefix + PREFIX_END;
+  const start = findPartitionPoint(keys, (key) => key < prefix);
+  const end = findPartitionPoint(keys, (key) => key < endKey);
+  return values.slice(start, end);
+}
+
+/** As `Array.prototype.flat`, which is much slower on long arrays. */
+function concatArrays(arrays) {
+  return [].concat(...arrays);
 }
 
 /**
@@ -69,19 +81,12 @@ async function readEntriesByCell(database, cells) {
 export async function listValues(index, prefixes, maxValueCount = Infinity) {
   const maxCellCount = maxValueCount === Infinity ? Infinity : 2;
   const cellLists = prefixes.map((prefix) => listCellsOfPrefix(index, prefix, maxCellCount));
-  const entriesByCell = await readEntriesByCell(index.database, cellLists.flat());
-  const values = [];
-  prefixes.forEach((prefix, prefixIndex) => {
-    const endKey = prefix + PREFIX_END;
-    const maxLength = values.length + maxValueCount;
-    for (const cell of cellLists[prefixIndex]) {
-      const entries = entriesByCell.get(cell);
-      const start = findPartitionPoint(entries, (entry) => entry[0] < prefix);
-      const end = findPartitionPoint(entries, (entry) => entry[0] < endKey);
-      for (let position = start; position < end && values.length < maxLength; position += 1) {
-        values.push(entries[position][1]);
-      }
-    }
+  const contentsByCell = await readContentsByCell(index.database, concatArrays(cellLists));
+  const valueLists = prefixes.map((prefix, prefixIndex) => {
+    const slices = cellLists[prefixIndex].map((cell) =>
+      sliceValues(contentsByCell.get(cell), prefix),
+    );
+    return concatArrays(slices).slice(0, maxValueCount);
   });
-  return values;
+  return concatArrays(valueLists);
 }

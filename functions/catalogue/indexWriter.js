@@ -1,7 +1,7 @@
 // Changes to an index are a Map from key to value, where an undefined value deletes the key.
 import { isDeepStrictEqual } from 'node:util';
 import pLimit from 'p-limit';
-import { encodeCell, evictCell, getCellReference, readCellEntries } from './cellStore.js';
+import { encodeCell, evictCell, getCellReference, readCell } from './cellStore.js';
 import { findCellPosition, getManifestReference, readIndexes } from './indexReader.js';
 
 /** In characters of JSON. Compressed, a full cell takes about a tenth of the 1 MiB limit. */
@@ -58,7 +58,8 @@ function groupChangesByCell(index, changes) {
 
 /** Returns the cells that replace `cell`, which is undefined in an empty index, or null if none. */
 async function rebuildCell(index, cell, changes) {
-  const valuesByKey = new Map(cell ? await readCellEntries(index.database, cell.id) : []);
+  const { keys, values } = cell ? await readCell(index.database, cell.id) : { keys: [] };
+  const valuesByKey = new Map(keys.map((key, position) => [key, values[position]]));
   if (changes.every(([key, value]) => isDeepStrictEqual(valuesByKey.get(key), value))) return null;
   for (const [key, value] of changes) {
     if (value === undefined) valuesByKey.delete(key);

@@ -35,27 +35,18 @@ function toPrefix(tier, letters) {
   return tier + letters.slice(0, MAX_KEY_LETTERS);
 }
 
-/** Returns the query's words that should have the fewest entries: distinctive and long ones. */
-function listLookupWords({ terms }) {
-  const distinctiveTerms = terms.filter((term) => term.isDistinctive);
-  return (distinctiveTerms.length > 0 ? distinctiveTerms : terms)
-    .map((term) => term.word)
-    .sort((first, second) => second.length - first.length)
-    .slice(0, MAX_LOOKUP_TERMS);
-}
-
 function listExactPrefixes(query) {
-  return [...new Set([query.letters, ...listLookupWords(query)])].flatMap((letters) => [
+  const words = query.terms.slice(0, MAX_LOOKUP_TERMS).map(({ word }) => word);
+  return [...new Set([query.letters, ...words])].flatMap((letters) => [
     toPrefix(PROMINENT_TIER, letters),
     toPrefix(REGULAR_TIER, letters),
   ]);
 }
 
 /** A wrong first letter is corrected only in the prominent tier, which spans few cells. */
-function listCorrectedPrefixes(query) {
-  const word = listLookupWords(query)[0].slice(0, MAX_KEY_LETTERS);
+function listCorrectedPrefixes(word) {
   if (word.length < MIN_TYPO_WORD_LENGTH) return [];
-  const corrections = listTypoCorrections(word);
+  const corrections = listTypoCorrections(word.slice(0, MAX_KEY_LETTERS));
   const regularCorrections = corrections.filter(
     (correction) => correction[0] === word[0] || correction[0] === word[1],
   );
@@ -82,7 +73,8 @@ export async function findNameMatches(index, query) {
   const matches = matchNames(items, query, { allowsTypo: false });
   if (matches.length > 0) return deduplicateMatches(matches);
 
-  const prefixes = listCorrectedPrefixes(query);
+  const words = new Set([query.letters, query.terms[0].word]);
+  const prefixes = [...words].flatMap(listCorrectedPrefixes);
   const correctedItems = await listValues(index, prefixes, MAX_VALUES_PER_CORRECTION);
   return deduplicateMatches(matchNames([...items, ...correctedItems], query, { allowsTypo: true }));
 }

@@ -5,7 +5,7 @@ import { listValues } from './indexReader.js';
 
 const KEY_ZOOM = 16;
 /** More tiles fit a query more closely, but each costs a binary search. */
-const MAX_COVERING_TILE_COUNT = 25;
+const MAX_COVERING_TILE_COUNT = 64;
 
 function toQuadkey({ z, x, y }) {
   let quadkey = '';

@@ -26,6 +26,7 @@ test.each([
   ['sables d’olonne', "Les Sables-d'Olonne"],
   ['sables dolonne', "Les Sables-d'Olonne"],
   ['sables d olonne', "Les Sables-d'Olonne"],
+  ['saint alo', 'Saint-Malo'],
   ['sarlat', 'Sarlat-la-Canéda'],
   ['pa', 'Paris'],
   ['ann', 'Annecy'],

@@ -1,4 +1,4 @@
-import { getParsedNames } from './names.js';
+import { getSearchData } from './names.js';
 import { findTypoMatchEnds, MIN_TYPO_WORD_LENGTH } from './typos.js';
 
 /** How well one term of the query matches a name. */
@@ -25,14 +25,13 @@ function isWordEnd({ letters, wordOffsets }, offset) {
 function scoreSpelling(word, name) {
   if (!name.letters.includes(word)) return 0;
   let quality = 0;
-  for (const offset of name.wordOffsets) {
+  for (const [wordIndex, offset] of name.wordOffsets.entries()) {
     if (!name.letters.startsWith(word, offset)) continue;
     if (isWordEnd(name, offset + word.length)) return TERM_QUALITY.word;
-    quality = TERM_QUALITY.prefix;
+    const isWithinWord = word.length < name.words[wordIndex].length;
+    if (isWithinWord || word.length >= MIN_JOINED_PREFIX_LENGTH) quality = TERM_QUALITY.prefix;
   }
-  const isPrefixAllowed =
-    word.length >= MIN_JOINED_PREFIX_LENGTH || name.words.some((text) => text.startsWith(word));
-  return isPrefixAllowed ? quality : 0;
+  return quality;
 }
 
 function scoreMeaning(term, name, category) {
@@ -51,6 +50,7 @@ function scoreTypo({ word, wordHalves }, name) {
 
 /** Returns the mean quality of the terms, or 0 when one of them does not match. */
 function scoreTerms(terms, name, category, allowsTypo) {
+  if (terms.length === 0) return 0;
   let totalQuality = 0;
   let isTypoAvailable = allowsTypo;
   for (const term of terms) {
@@ -66,9 +66,10 @@ function scoreTerms(terms, name, category, allowsTypo) {
 }
 
 function scoreName(query, name, category, allowsTypo) {
-  if (query.letters === name.letters) return EQUAL_NAME_SCORE;
+  if (query.letters && query.letters === name.letters) return EQUAL_NAME_SCORE;
   const quality =
-    scoreTerms(query.terms, name, category, allowsTypo) || scoreSpelling(query.letters, name);
+    scoreTerms(query.terms, name, category, allowsTypo) ||
+    scoreTerms(query.joinedTerms, name, category, allowsTypo);
   if (quality === 0) return 0;
   const { base, coverage, sameStart } = PARTIAL_MATCH_WEIGHTS;
   const coveredShare = Math.min(1, query.distinctiveLength / Math.max(1, name.distinctiveLength));
@@ -76,10 +77,19 @@ function scoreName(query, name, category, allowsTypo) {
   return quality * (base + coverage * coveredShare + (hasSameStart ? sameStart : 0));
 }
 
+/** A cheap test that rules out most names. A typo explains one missing letter, not two. */
+function hasRequiredLetters(query, letterMask, allowsTypo) {
+  const missingMask = query.letterMask & ~letterMask;
+  const hasSingleBit = (missingMask & (missingMask - 1)) === 0;
+  return missingMask === 0 || (allowsTypo && hasSingleBit);
+}
+
 /** Returns how well the best name of `item` matches `query`, from 0 (no match) to 1. */
 function scoreItem(query, item, allowsTypo) {
+  const { names, letterMask } = getSearchData(item);
+  if (!hasRequiredLetters(query, letterMask, allowsTypo)) return 0;
   let bestScore = 0;
-  for (const name of getParsedNames(item)) {
+  for (const name of names) {
     const score = scoreName(query, name, item.category, allowsTypo);
     bestScore = Math.max(bestScore, name.isAlternate ? score * ALTERNATE_NAME_FACTOR : score);
   }
@@ -88,17 +98,10 @@ function scoreItem(query, item, allowsTypo) {
 
 /** Returns `{ item, matchScore }` for each place or town of `items` that matches `query`. */
 export function matchNames(items, query, { allowsTypo }) {
-  if (query.terms.length === 0) return [];
   const matches = [];
   for (const item of items) {
     const matchScore = scoreItem(query, item, allowsTypo);
     if (matchScore > 0) matches.push({ item, matchScore });
   }
   return matches;
-}
-
-/** Like `matchNames`, but assumes a typo only when nothing matches the query as it was typed. */
-export function matchNamesWithTypoFallback(items, query) {
-  const matches = matchNames(items, query, { allowsTypo: false });
-  return matches.length > 0 ? matches : matchNames(items, query, { allowsTypo: true });
 }

@@ -1,7 +1,7 @@
 import { splitWords } from './normalize.js';
 import { isDistinctiveWord } from './vocabulary.js';
 
-const parsedNamesByItem = new WeakMap();
+const searchDataByItem = new WeakMap();
 
 /** Lists the name and the translations of a place or town. */
 export function listPrimaryNames({ name, names }) {
@@ -29,15 +29,27 @@ export function parseName(name, isAlternate = false) {
   return { words, letters, wordOffsets, distinctiveLength, isAlternate };
 }
 
-/** Returns every name of `item`, parsed. The result is memoised, so `item` must not change. */
-export function getParsedNames(item) {
-  let parsedNames = parsedNamesByItem.get(item);
-  if (!parsedNames) {
-    parsedNames = [
+/** Returns a 32-bit set of the letters in `text`. Letters beyond a to z share bits with others. */
+export function computeLetterMask(text) {
+  let mask = 0;
+  for (let index = 0; index < text.length; index += 1) mask |= 1 << (text.charCodeAt(index) % 32);
+  return mask;
+}
+
+/**
+ * Returns the parsed `names` of `item` and the `letterMask` of them all. The result is memoised,
+ * so `item` must not change.
+ */
+export function getSearchData(item) {
+  let searchData = searchDataByItem.get(item);
+  if (!searchData) {
+    const names = [
       ...listPrimaryNames(item).map((name) => parseName(name)),
       ...(item.alternateNames ?? []).map((name) => parseName(name, true)),
     ];
-    parsedNamesByItem.set(item, parsedNames);
+    const letterMask = computeLetterMask(names.map(({ letters }) => letters).join(''));
+    searchData = { names, letterMask };
+    searchDataByItem.set(item, searchData);
   }
-  return parsedNames;
+  return searchData;
 }

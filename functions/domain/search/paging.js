@@ -18,14 +18,20 @@ function compareHits(first, second) {
   return first.item.id < second.item.id ? -1 : 1;
 }
 
-/** Returns the first `count` hits in order. It sorts only those, not all of `hits`. */
+/** Returns the first `count` hits in order. It sorts only the hits that can still be among them. */
 export function selectFirstHits(hits, count) {
-  const sortValues = new Float64Array(hits.map((hit) => hit.sortValue)).sort();
-  const threshold = sortValues[count - 1] ?? Infinity;
-  return hits
-    .filter((hit) => hit.sortValue <= threshold)
-    .sort(compareHits)
-    .slice(0, count);
+  let selectedHits = [];
+  let threshold = Infinity;
+  const trim = () => selectedHits.sort(compareHits).slice(0, count);
+  for (const hit of hits) {
+    if (hit.sortValue > threshold) continue;
+    selectedHits.push(hit);
+    if (selectedHits.length === 2 * count) {
+      selectedHits = trim();
+      threshold = selectedHits.at(-1).sortValue;
+    }
+  }
+  return trim();
 }
 
 /** Returns the `limit` hits that follow `cursor`, and the cursor of the next page or null. */

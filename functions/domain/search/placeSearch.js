@@ -2,7 +2,7 @@ import { computeCircleBounds, computeDistanceKm, isInBounds } from '../geo.js';
 import { getLocalizedName } from '../languages.js';
 import { isLittleKnown } from '../littleKnown.js';
 import { DEFAULT_PAGE_SIZE } from './limits.js';
-import { matchNamesWithTypoFallback } from './nameMatch.js';
+import { matchNames } from './nameMatch.js';
 import { selectPage } from './paging.js';
 import { parseQuery } from './query.js';
 import { computePlaceRelevance } from './ranking.js';
@@ -21,16 +21,28 @@ export function computePopularitySortValue(popularity, distanceKm) {
   return distanceKm / TIE_BREAK_DISTANCE_KM - popularity;
 }
 
-/** Returns `{ item, distanceKm }` for each summary within the radius that passes the filters. */
-export function filterPlaces(summaries, request) {
+const SORT_VALUE_GETTERS = {
+  distance: (place, distanceKm) => distanceKm,
+  popularity: (place, distanceKm) => computePopularitySortValue(place.popularity, distanceKm),
+};
+
+function listCandidates(summaries, request) {
   const bounds = computeCircleBounds(request.center, request.radiusKm);
-  const results = [];
-  for (const item of summaries) {
-    if (!isInBounds(item, bounds) || !passesFilters(item, request)) continue;
+  return summaries.filter((place) => isInBounds(place, bounds) && passesFilters(place, request));
+}
+
+/**
+ * Returns a hit for each summary within the radius that passes the filters, with the sort value
+ * `getSortValue(place, distanceKm)`.
+ */
+export function findAreaHits(summaries, request, getSortValue) {
+  const hits = [];
+  for (const item of listCandidates(summaries, request)) {
     const distanceKm = computeDistanceKm(request.center, item);
-    if (distanceKm <= request.radiusKm) results.push({ item, distanceKm });
+    if (distanceKm > request.radiusKm) continue;
+    hits.push({ item, distanceKm, sortValue: getSortValue(item, distanceKm) });
   }
-  return results;
+  return hits;
 }
 
 /** Turns the `{ item, matchScore }` results of a name match into hits ordered by relevance. */
@@ -43,22 +55,22 @@ export function rankPlaceMatches(matches, { center, sortBy }) {
   });
 }
 
+/** A typo is assumed only when nothing within the radius matches the query as it was typed. */
+function findTextHits(summaries, request, query) {
+  const candidates = listCandidates(summaries, request);
+  const findHits = (allowsTypo) =>
+    rankPlaceMatches(matchNames(candidates, query, { allowsTypo }), request).filter(
+      ({ distanceKm }) => distanceKm <= request.radiusKm,
+    );
+  const hits = findHits(false);
+  return hits.length > 0 ? hits : findHits(true);
+}
+
 /** Returns every hit of a `searchPlaces` request among `summaries`, unsorted (see paging.js). */
 export function findPlaceHits(summaries, request) {
-  const results = filterPlaces(summaries, request);
   const query = parseQuery(request.query);
-  if (query) {
-    const places = results.map(({ item }) => item);
-    return rankPlaceMatches(matchNamesWithTypoFallback(places, query), request);
-  }
-  return results.map(({ item, distanceKm }) => ({
-    item,
-    distanceKm,
-    sortValue:
-      request.sortBy === 'popularity'
-        ? computePopularitySortValue(item.popularity, distanceKm)
-        : distanceKm,
-  }));
+  if (query) return findTextHits(summaries, request, query);
+  return findAreaHits(summaries, request, SORT_VALUE_GETTERS[request.sortBy]);
 }
 
 /** Returns the summary of a hit as a response lists it, with `name` in `language`. */

@@ -58,6 +58,7 @@ describe('with a query', () => {
     ['tour eiffel', 'Eiffel Tower'],
     ['carcasonne', 'Cité de Carcassonne'],
     ['karcassonne', 'Cité de Carcassonne'],
+    ['vaux sr mer', 'Vaux-sur-Mer'],
     ['carcasso', 'Cité de Carcassonne'],
     ['cracasso', 'Cité de Carcassonne'],
   ])('"%s" finds %s', (query, name) => {

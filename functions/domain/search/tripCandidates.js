@@ -2,7 +2,7 @@ import { isOutdoorCategory } from '../categories.js';
 import { computeLittleKnownWeight } from '../littleKnown.js';
 import { isPlannable, isTrail, STOPS_PER_DAY } from '../planner/score.js';
 import { selectFirstHits } from './paging.js';
-import { computePopularitySortValue, filterPlaces, toPlaceResult } from './placeSearch.js';
+import { computePopularitySortValue, findAreaHits, toPlaceResult } from './placeSearch.js';
 
 /** Spare candidates give the planner a choice among equals, and Trip Detail its suggestions. */
 const SPARE_CANDIDATES_PER_GROUP = 8;
@@ -22,9 +22,9 @@ const GROUPS = [
  */
 export function selectTripCandidates(summaries, request) {
   const { dayCount, preferLittleKnown } = request;
-  const hits = filterPlaces(summaries, request).map(({ item, distanceKm }) => {
-    const weight = preferLittleKnown ? computeLittleKnownWeight(item) : item.popularity;
-    return { item, distanceKm, sortValue: computePopularitySortValue(weight, distanceKm) };
+  const hits = findAreaHits(summaries, request, (place, distanceKm) => {
+    const weight = preferLittleKnown ? computeLittleKnownWeight(place) : place.popularity;
+    return computePopularitySortValue(weight, distanceKm);
   });
   const selectedHits = GROUPS.flatMap(({ stopsPerDay, includes }) =>
     selectFirstHits(
