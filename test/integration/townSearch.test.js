@@ -26,7 +26,7 @@ test.each([
   ['sables d’olonne', "Les Sables-d'Olonne"],
   ['sables dolonne', "Les Sables-d'Olonne"],
   ['sables d olonne', "Les Sables-d'Olonne"],
-  ['saint alo', 'Saint-Malo'],
+  ['saint azaire', 'Saint-Nazaire'],
   ['sarlat', 'Sarlat-la-Canéda'],
   ['pa', 'Paris'],
   ['ann', 'Annecy'],
