@@ -5,5 +5,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The sheet measures native views, so its package ships this mock.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 // The first call to a function starts its emulator worker, which takes seconds on a slow machine.
 configure({ asyncUtilTimeout: 30_000 });
