@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sirv from 'sirv';
 import { getWorkingDirectory } from '../backend/startBackend.js';
@@ -82,5 +83,7 @@ export async function serveStaticPreview(scope, setName) {
     { ...createExpoOptions(ports), all: true },
   );
   if (failed) throw new UsageError(`${all}\nThe browser preview failed to bundle.`);
+  // The export has no icon, and Chromium logs an error when its request for one fails.
+  await writeFile(path.join(outputDirectory, 'favicon.ico'), '');
   return startHttpServer(scope, ports.browser, sirv(outputDirectory));
 }

@@ -4,6 +4,7 @@ import { createNetworkControls } from './networkControls.js';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+const BUNDLER_SOCKET_PATTERN = /\/(hot|message)$/;
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 120_000;
 
@@ -58,6 +59,8 @@ export async function createPreview(browser, options) {
     colorScheme: 'dark',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // A static preview has no bundler to connect to, and a hot reload would disturb a scene.
+  await context.routeWebSocket(BUNDLER_SOCKET_PATTERN, () => {});
   const page = await context.newPage();
   const t = await createTranslator(language);
   const consoleErrors = collectConsoleErrors(page);

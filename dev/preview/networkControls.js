@@ -5,7 +5,7 @@ const IDLE_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 50;
 const FIRESTORE_URL_PATTERN = /google\.firestore\.v1|\/databases\/\(default\)\//;
 // What Chromium and the Firestore SDK log when a request fails.
-const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore|WebSocket/;
+const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore/;
 
 /** Returns the controls of `page`'s network. A `target` is a function's name or `firestore`. */
 export function createNetworkControls(page, allowConsoleError) {
