@@ -31,11 +31,19 @@ function toTownResult(town, language) {
   return { id, name: getLocalizedName(town, language), region, country, lat, lon };
 }
 
-export async function findTowns(database, { query: text, biasPosition, language }) {
-  const query = parseQuery(removeAddressParts(text));
-  if (!query) return { towns: [] };
+/** The whole text comes first, because "Frankfurt (Oder)" is a name and not an address. */
+async function findTownMatches(index, text) {
+  for (const queryText of new Set([text, removeAddressParts(text)])) {
+    const query = parseQuery(queryText);
+    const matches = query ? await findNameMatches(index, query) : [];
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+export async function findTowns(database, { query, biasPosition, language }) {
   const matches = await queryIndexes(database, [TOWN_NAME_INDEX], (index) =>
-    findNameMatches(index, query),
+    findTownMatches(index, query),
   );
   const hits = matches.map((match) => toTownHit(match, biasPosition));
   return {

@@ -28,6 +28,8 @@ test.each([
   ['sables d olonne', "Les Sables-d'Olonne"],
   ['saint azaire', 'Saint-Nazaire'],
   ['sarlat', 'Sarlat-la-Canéda'],
+  ['Frankfurt (Oder)', 'Frankfurt (Oder)'],
+  ['Paris, France', 'Paris'],
   ['pa', 'Paris'],
   ['ann', 'Annecy'],
   ['56000 Vannes, France', 'Vannes'],
