@@ -1,9 +1,9 @@
 import { getCellKey, LEVELS, LOCAL_LEVEL } from '@embellie/domain/routing/cellGrid';
-import { decodeRouteGeometry, encodeRouteGeometry } from '@embellie/domain/routing/geometry';
-import { collectNodes, computeNodeFlags, getEndCoordinates, getNodeKey } from './cellNodes.js';
+import { collectNodes, computeNodeFlags, getNodeKey } from './cellNodes.js';
 import { contractEdges } from './contractEdges.js';
 import { encodeCell, listEdges } from './encodeCell.js';
 import { measureEdge } from './measureEdge.js';
+import { groupByCell, packEdge, packSpan, unpackEdge, unpackSpan } from './spillRecords.js';
 import { splitWay } from './splitWay.js';
 import { isCarRestriction, resolveRestrictions } from './turnRestrictions.js';
 import { createWayProfile } from './wayProfile.js';
@@ -19,23 +19,20 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
   }));
   const metadata = { edgeCount: 0, cellCount: 0, byteCount: 0 };
 
-  /** An edge that crosses a cell border is stored on both sides. */
-  function spillEdge(level, edge) {
-    const record = { ...edge, coordinates: encodeRouteGeometry(edge.coordinates) };
-    const cellKeys = new Set(getEndCoordinates(edge).map((end) => getCellKey(level, end)));
-    for (const cellKey of cellKeys) spills[level].edges.append(cellKey, record);
-  }
-
   function spillNode(level, { coordinate, flags, restrictions }) {
     spills[level].nodes.append(getCellKey(level, coordinate), { coordinate, flags, restrictions });
   }
 
+  function readEdges(level, cellKey) {
+    const records = spills[level].edges.read(cellKey);
+    if (level !== LOCAL_LEVEL) return records.map(unpackEdge);
+    return records.flatMap(({ profile, spans }) =>
+      spans.map((span) => measureEdge(unpackSpan(span), profile, sampleElevation)),
+    );
+  }
+
   function readNodes(level, cellKey) {
-    const edges = spills[level].edges
-      .read(cellKey)
-      .map((record) => ({ ...record, coordinates: decodeRouteGeometry(record.coordinates) }))
-      .map((edge) => (level === LOCAL_LEVEL ? measureEdge(edge, sampleElevation) : edge));
-    const nodes = collectNodes(level, cellKey, edges);
+    const nodes = collectNodes(level, cellKey, readEdges(level, cellKey));
     for (const { coordinate, flags, restrictions } of spills[level].nodes.read(cellKey)) {
       const node = nodes.get(getNodeKey(coordinate));
       if (!node) continue;
@@ -52,7 +49,9 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
       ({ isInner, arcs }) => isInner && arcs.some(({ edge }) => isMajor(edge)),
     );
     for (const node of majorNodes) spillNode(level + 1, node);
-    for (const edge of listEdges(majorNodes).filter(isMajor)) spillEdge(level + 1, edge);
+    for (const [cellKey, edges] of groupByCell(level + 1, listEdges(majorNodes).filter(isMajor))) {
+      for (const edge of edges) spills[level + 1].edges.append(cellKey, packEdge(edge));
+    }
   }
 
   async function buildCell(level, cellKey) {
@@ -87,10 +86,11 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
 
     onWay(way) {
       const profile = createWayProfile(way.tags);
-      for (const span of splitWay(way, profile)) {
-        spillEdge(LOCAL_LEVEL, { ...span, profile });
-        metadata.edgeCount += 1;
+      const spans = splitWay(way, profile);
+      for (const [cellKey, cellSpans] of groupByCell(LOCAL_LEVEL, spans)) {
+        spills[LOCAL_LEVEL].edges.append(cellKey, { profile, spans: cellSpans.map(packSpan) });
       }
+      metadata.edgeCount += spans.length;
     },
 
     async finish() {

@@ -37,8 +37,16 @@ function buildSpatialIndex(edges) {
   return new Uint8Array(index.data);
 }
 
+/** Like `lists.flat()`, which is several times slower. */
+function concatenate(lists) {
+  const values = [];
+  for (const list of lists) values.push(...list);
+  return values;
+}
+
 function listWeights(edges, mode, name) {
-  return edges.flatMap((edge) => edge[mode][name]).map((weight) => Math.min(MAX_WEIGHT, weight));
+  const weights = concatenate(edges.map((edge) => edge[mode][name]));
+  return weights.map((weight) => Math.min(MAX_WEIGHT, weight));
 }
 
 function buildTopology(nodes, edges) {
@@ -50,11 +58,13 @@ function buildTopology(nodes, edges) {
       return 2 * edgeIndexes.get(edge) + side;
     }),
   );
-  return { arcHeads, nodeArcOffsets: listOffsets(arcsByNode), nodeArcs: arcsByNode.flat() };
+  return { arcHeads, nodeArcOffsets: listOffsets(arcsByNode), nodeArcs: concatenate(arcsByNode) };
 }
 
 export function listEdges(nodes) {
-  return nodes.flatMap(({ arcs }) => arcs.filter(({ side }) => side === 0).map(({ edge }) => edge));
+  return concatenate(nodes.map(({ arcs }) => arcs))
+    .filter(({ side }) => side === 0)
+    .map(({ edge }) => edge);
 }
 
 /** Returns the bytes of the cell of `level` that holds `cellNodes` and their edges. */
@@ -79,7 +89,7 @@ export function encodeCell(level, cellNodes) {
       nodeLats: nodes.map(({ coordinate }) => toMicrodegrees(coordinate.lat)),
       nodeLons: nodes.map(({ coordinate }) => toMicrodegrees(coordinate.lon)),
       nodeFlags: nodes.map(({ flags }) => flags),
-      arcBearings: edges.flatMap(({ bearings }) => bearings),
+      arcBearings: concatenate(edges.map(({ bearings }) => bearings)),
       carCosts: listWeights(edges, 'car', 'costs'),
       carDurations: listWeights(edges, 'car', 'durations'),
       footCosts: listWeights(localEdges, 'foot', 'costs'),
@@ -89,7 +99,7 @@ export function encodeCell(level, cellNodes) {
       edgeFlags: edges.map(({ flags }) => flags),
       edgeNames: edges.map(({ name }) => nameIndexes.get(name)),
       edgeShapeOffsets: listOffsets(shapes),
-      shapeDeltas: shapes.flat(),
+      shapeDeltas: concatenate(shapes),
       spatialIndex: level === LOCAL_LEVEL ? buildSpatialIndex(edges) : [],
     },
   });

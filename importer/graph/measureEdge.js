@@ -63,7 +63,7 @@ function createWeights(durationsS, costFactor) {
 
 const NO_ACCESS = createWeights([null, null], 1);
 
-function measureCarWeights({ coordinates, lengthM, delayS, profile: { car } }) {
+function measureCarWeights({ coordinates, lengthM, delayS }, { car }) {
   if (!car) return NO_ACCESS;
   const bendDelayS = sumBendDegrees(coordinates) * BEND_DELAY_S_PER_DEGREE;
   const durationS = computeTravelTimeS(lengthM, car.speedKmh) + bendDelayS + delayS;
@@ -72,16 +72,15 @@ function measureCarWeights({ coordinates, lengthM, delayS, profile: { car } }) {
 }
 
 /** A crossing costs no less than walking it would, which keeps the A* estimate a lower bound. */
-function measureFerryPassengerWeights({ lengthM, delayS, profile: { foot } }) {
+function measureFerryPassengerWeights({ lengthM, delayS }, foot) {
   const durationS = computeTravelTimeS(lengthM, FERRY_CLASS.speedKmh) + delayS;
   const costS = computeTravelTimeS(lengthM, foot.speedKmh) + delayS;
   return createWeights([durationS, durationS], costS / durationS);
 }
 
-function measureFootWeights(span, sampleElevation) {
-  const { foot, followsTerrain, flags } = span.profile;
+function measureFootWeights(span, { foot, followsTerrain, flags }, sampleElevation) {
   if (!foot) return NO_ACCESS;
-  if (flags & EDGE_FLAGS.ferry) return measureFerryPassengerWeights(span);
+  if (flags & EDGE_FLAGS.ferry) return measureFerryPassengerWeights(span, foot);
   const flatDurationS = computeTravelTimeS(span.lengthM, foot.speedKmh);
   const ascentsM = followsTerrain ? measureAscentsM(span.coordinates, sampleElevation) : [0, 0];
   const durationsS = ascentsM.map(
@@ -91,11 +90,11 @@ function measureFootWeights(span, sampleElevation) {
 }
 
 /**
- * Turns a part of a way, with its `profile`, into an edge. `bearings` and the `costs` and
+ * Turns a span of a way into an edge. `bearings` and the `costs` and
  * `durations` of `car` and `foot` are pairs: `[forwards, backwards]`.
  */
-export function measureEdge(span, sampleElevation) {
-  const { coordinates, lengthM, barrierFlags, profile } = span;
+export function measureEdge(span, profile, sampleElevation) {
+  const { coordinates, lengthM, barrierFlags } = span;
   return {
     coordinates,
     lengthM,
@@ -104,7 +103,7 @@ export function measureEdge(span, sampleElevation) {
     level: profile.level,
     flags: profile.flags,
     bearings: [coordinates, coordinates.toReversed()].map(measureDepartureBearing),
-    car: measureCarWeights(span),
-    foot: measureFootWeights(span, sampleElevation),
+    car: measureCarWeights(span, profile),
+    foot: measureFootWeights(span, profile, sampleElevation),
   };
 }

@@ -11,7 +11,7 @@ import { searchPath } from './search.js';
 import { listAdjacentNodes, traverseNodes } from './traversal.js';
 
 const DEFAULT_RADII_M = [LEVELS[LOCAL_LEVEL].radiusM, LEVELS[REGIONAL_LEVEL].radiusM];
-const LOCAL_ONLY_RADII_M = [Infinity, Infinity];
+export const LOCAL_ONLY_RADII_M = [Infinity, Infinity];
 
 /** A level's radius must cover this many ways onto the next level, with a margin for bends. */
 const MIN_ACCESS_NODE_COUNT = 8;
