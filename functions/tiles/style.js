@@ -41,6 +41,8 @@ const PATH_WIDTHS = [[12, 0.6], [13, 0.8], [16, 1.4]]; // prettier-ignore
 const RIVER_WIDTHS = [[8, 1], [12, 2], [16, 7]]; // prettier-ignore
 const STREAM_WIDTHS = [[12, 0.6], [14, 0.9], [16, 1.8]]; // prettier-ignore
 const RAILWAY_WIDTHS = [[11, 0.6], [16, 1.6]]; // prettier-ignore
+const INDEX_CONTOUR_WIDTHS = [[11, 0.5], [13, 1]]; // prettier-ignore
+const CONTOUR_WIDTHS = [[12, 0.35], [13, 0.5]]; // prettier-ignore
 const SHORE_WIDTHS = [[8, 0.5], [12, 1]]; // prettier-ignore
 
 const ROADS = [
@@ -58,12 +60,14 @@ const ROAD_CASINGS = ROADS.map((road) => ({
 
 /**
  * The layers in drawing order, over a water background. A layer with a `width` strokes the
- * features of its `kind`; the others fill them. The `base` kinds come from Natural Earth, and
- * `coastLand` and `sea` paint over them where an extract has an exact coastline.
+ * features of its `kind`; the others fill them. The `base` kinds come from Natural Earth. Bays
+ * paint over them, and `coastLand` and `sea` over both where an extract has an exact coastline.
  */
 export const LAYERS = [
   { kind: 'baseLand', color: COLORS.land },
   { kind: 'baseLand', color: COLORS.shore, width: SHORE_WIDTHS },
+  { kind: 'bayLand', color: COLORS.land },
+  { kind: 'bay', color: COLORS.water },
   { kind: 'coastLand', color: COLORS.land },
   { kind: 'sea', color: COLORS.water },
   { kind: 'builtUp', color: COLORS.builtUp },
@@ -74,8 +78,8 @@ export const LAYERS = [
   { kind: 'rock', color: COLORS.rock },
   { kind: 'glacier', color: COLORS.glacier },
   ...SHADE_KINDS.map((kind) => ({ kind, color: COLORS.shade, opacity: SHADE_OPACITY })),
-  { kind: 'contour', color: COLORS.contour, opacity: 0.5, width: 0.5 },
-  { kind: 'indexContour', color: COLORS.contour, opacity: 0.5, width: 1 },
+  { kind: 'contour', color: COLORS.contour, opacity: 0.5, width: CONTOUR_WIDTHS },
+  { kind: 'indexContour', color: COLORS.contour, opacity: 0.5, width: INDEX_CONTOUR_WIDTHS },
   { kind: 'stream', color: COLORS.shore, width: STREAM_WIDTHS },
   { kind: 'river', color: COLORS.water, width: RIVER_WIDTHS },
   { kind: 'water', color: COLORS.shore, width: SHORE_WIDTHS, extraWidth: 0.5 },

@@ -119,9 +119,13 @@ export function classifyAreaLabel(tags) {
   if (!tags.name) return undefined;
   if (tags.place === 'island' || tags.place === 'islet') return 'island';
   const isStillWater = tags.natural === 'water' && !['river', 'canal'].includes(tags.water);
-  return isStillWater || tags.natural === 'bay' ? 'water' : undefined;
+  return isStillWater || isBay(tags) ? 'water' : undefined;
 }
 
 export function isCoastline(tags) {
   return tags.natural === 'coastline';
+}
+
+export function isBay(tags) {
+  return tags.natural === 'bay';
 }

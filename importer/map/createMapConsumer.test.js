@@ -91,6 +91,12 @@ describe('sea', () => {
     expect(await (await buildCoast()).readColor(at(0.22, -0.02), 13)).toBe(COLORS.land);
   });
 
+  test('fills a bay beyond the bounds of the extract', async () => {
+    const addBay = ({ addWay }) => addWay(createSquare(0.22, 0, 0.05), { natural: 'bay' });
+    const map = await buildMap({ extracts: [createExtract(addBay, { bounds })] });
+    expect(await map.readColor(at(0.25, 0), 13)).toBe(COLORS.water);
+  });
+
   test('does not spread into a larger extract that has no coastline', async () => {
     const addRoad = ({ addWay }) => addWay([at(-2, -2), at(2, 3)], { highway: 'motorway' });
     const map = await buildMap({

@@ -9,7 +9,7 @@ import { createLineLabels } from './labels.js';
 
 const CONTOUR_INTERVAL_M = 50;
 const INDEX_CONTOUR_INTERVAL_M = 250;
-const CONTOUR_CLASS = { kind: 'contour', minZoom: 13 };
+const CONTOUR_CLASS = { kind: 'contour', minZoom: 12 };
 const INDEX_CONTOUR_CLASS = { kind: 'indexContour', minZoom: 11 };
 const CONTOUR_LABEL = { kind: 'contour', minZoom: 14 };
 
@@ -49,14 +49,26 @@ function sampleGrid(cellTile, sampleCount, sampleElevation) {
 
 /** Returns how dark each sample is under a light from the north-west. */
 function computeDarkness({ side, elevations, rowSpacingsM }, exaggeration) {
-  return elevations.map((_, index) => {
+  const darkness = new Float64Array(elevations.length);
+  for (let index = side; index < elevations.length - side; index += 1) {
     const runM = (2 * rowSpacingsM[Math.floor(index / side)]) / exaggeration;
     const eastwardDrop = (elevations[index - 1] - elevations[index + 1]) / runM;
     const southwardDrop = (elevations[index - side] - elevations[index + side]) / runM;
-    const steepness = Math.hypot(eastwardDrop, southwardDrop);
+    const steepness = Math.sqrt(eastwardDrop ** 2 + southwardDrop ** 2);
     const dropAwayFromLight = (eastwardDrop + southwardDrop) * Math.SQRT1_2;
-    return STEEPNESS_WEIGHT * steepness + (1 - STEEPNESS_WEIGHT) * dropAwayFromLight || 0;
-  });
+    darkness[index] = STEEPNESS_WEIGHT * steepness + (1 - STEEPNESS_WEIGHT) * dropAwayFromLight;
+  }
+  return darkness;
+}
+
+/** Ignores NaN, which marks a sample without elevation. */
+function findExtremes(values) {
+  let [lowest, highest] = [Infinity, -Infinity];
+  for (let index = 0; index < values.length; index += 1) {
+    if (values[index] < lowest) lowest = values[index];
+    if (values[index] > highest) highest = values[index];
+  }
+  return { lowest, highest };
 }
 
 /** Rounds the corners of a closed ring of `[column, row]` pairs with Chaikin's algorithm. */
@@ -95,9 +107,7 @@ function splitAtMissingData(ring, { side, elevations, toWorld }) {
 }
 
 function listContourElevations({ elevations }) {
-  const knownElevations = elevations.filter(Number.isFinite);
-  const lowest = knownElevations.reduce((first, second) => Math.min(first, second), Infinity);
-  const highest = knownElevations.reduce((first, second) => Math.max(first, second), -Infinity);
+  const { lowest, highest } = findExtremes(elevations);
   const contourElevations = [];
   const firstStep = Math.max(1, Math.ceil(lowest / CONTOUR_INTERVAL_M));
   for (let step = firstStep; step * CONTOUR_INTERVAL_M <= highest; step += 1) {
@@ -126,7 +136,9 @@ function addContours(cellBuilder, level, cellTile, grid) {
 function addShading(cellBuilder, level, cellTile, grid) {
   const { smoothingPassCount, exaggeration } = GRID_SETTINGS.get(level.zoom);
   const darkness = computeDarkness(grid, exaggeration);
+  const { highest } = findExtremes(darkness);
   SHADE_KINDS.forEach((kind, index) => {
+    if (SHADE_THRESHOLDS[index] > highest) return;
     const rings = traceRings(grid, darkness, SHADE_THRESHOLDS[index], smoothingPassCount);
     const parts = rings.map((ring) => ring.map(grid.toWorld));
     cellBuilder.addCellFeature({ shape: AREA, kind, minZoom: 0, parts }, level, cellTile);
