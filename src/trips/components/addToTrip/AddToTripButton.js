@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignedInAction } from '../../../account/hooks/useSignedInAction.js';
 import { Button } from '../../../ui/Button.js';
 import { layout } from '../../../ui/layout.js';
-import { Sheet } from '../../../ui/Sheet.js';
-import { TripPicker } from './TripPicker.js';
+import { AddToTripSheet } from './AddToTripSheet.js';
 
 export function AddToTripButton({ place }) {
   const { t } = useTranslation();
@@ -27,9 +26,7 @@ export function AddToTripButton({ place }) {
         onPress={() => openSheet()}
         style={layout.fill}
       />
-      <Sheet isOpen={isOpen} title={t('trips.add.title')} onClose={closeSheet}>
-        <TripPicker place={place} onNewTrip={openWizard} onDone={closeSheet} />
-      </Sheet>
+      {isOpen && <AddToTripSheet place={place} onNewTrip={openWizard} onClose={closeSheet} />}
     </>
   );
 }

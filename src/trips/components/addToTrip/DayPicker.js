@@ -9,16 +9,14 @@ import { Button } from '../../../ui/Button.js';
 import { IconText } from '../../../ui/IconText.js';
 import { colors } from '../../../ui/theme.js';
 import { useForecast } from '../../../weather/hooks/useForecast.js';
-import { useStopActions } from '../../hooks/useStopActions.js';
 import { DayTabs } from '../DayTabs.js';
 
 /** Picks the day for `place`: the one that already has it, or else the best one. */
-export function DayPicker({ trip, place, onDone }) {
+export function DayPicker({ trip, place, stopActions, onDone }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
   const forecast = useForecast(place);
-  const { putOnDay, remove } = useStopActions(trip);
   const [chosenIndex, setChosenIndex] = useState(null);
 
   const plannedIndex = groupStopsByDay(trip).findIndex((stops) =>
@@ -34,8 +32,8 @@ export function DayPicker({ trip, place, onDone }) {
   const putLabel = t(isPlanned ? 'trips.add.move' : 'trips.add.confirm', describeDay(dayIndex));
 
   function applyChoice() {
-    if (isRemoval) remove(place);
-    else putOnDay(place, dayIndex);
+    if (isRemoval) stopActions.remove(place);
+    else stopActions.putOnDay(place, dayIndex);
     onDone();
   }
 

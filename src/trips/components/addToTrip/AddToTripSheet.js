@@ -11,14 +11,16 @@ import { Icon } from '../../../ui/Icon.js';
 import { ListGroup } from '../../../ui/ListGroup.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { LoadingState } from '../../../ui/LoadingState.js';
+import { Sheet } from '../../../ui/Sheet.js';
 import { colors, radii } from '../../../ui/theme.js';
+import { useStopActions } from '../../hooks/useStopActions.js';
 import { useTripPull } from '../../hooks/useTripPull.js';
 import { selectTrips } from '../../store/tripsSlice.js';
 import { TripCover } from '../TripCover.js';
 import { DayPicker } from './DayPicker.js';
 
 /** Lists the trips that are not over, nearest to `place` first, then the chosen trip's days. */
-export function TripPicker({ place, onNewTrip, onDone }) {
+export function AddToTripSheet({ place, onNewTrip, onClose }) {
   const { t } = useTranslation();
   const { formatDateRange, formatLength } = useFormatters();
   const today = useToday();
@@ -29,9 +31,11 @@ export function TripPicker({ place, onNewTrip, onDone }) {
     .sort((a, b) => measureDistanceM(a) - measureDistanceM(b));
   const [chosenId, setChosenId] = useState(null);
   const selectedTrip = trips.find((trip) => trip.id === chosenId) ?? trips[0];
+  // The toast context that this hook needs does not reach inside the sheet's portal.
+  const stopActions = useStopActions(selectedTrip ?? {});
 
   return (
-    <>
+    <Sheet isOpen title={t('trips.add.title')} onClose={onClose}>
       {!selectedTrip && pull.isFetching && <LoadingState rowCount={1} />}
       {!selectedTrip && pull.isError && (
         <ErrorState isCompact isOffline={pull.error.code === 'offline'} onRetry={pull.refetch} />
@@ -66,9 +70,15 @@ export function TripPicker({ place, onNewTrip, onDone }) {
         />
       </ListGroup>
       {selectedTrip && (
-        <DayPicker key={selectedTrip.id} trip={selectedTrip} place={place} onDone={onDone} />
+        <DayPicker
+          key={selectedTrip.id}
+          trip={selectedTrip}
+          place={place}
+          stopActions={stopActions}
+          onDone={onClose}
+        />
       )}
-    </>
+    </Sheet>
   );
 }
 
