@@ -46,6 +46,7 @@ function decodeXml(bytes) {
 }
 
 function parseGpxElement(text) {
+  if (!text.trim()) throw new GpxError('notGpx', 'The file is empty.');
   if (!/<(\w+:)?gpx[\s>/]/.test(text)) {
     throw new GpxError('notGpx', 'The file is not GPX in UTF-8 or ISO-8859-1: no <gpx> element.');
   }
@@ -99,6 +100,12 @@ function findName(gpx, lines) {
   const lineNames = lines.map(({ name }) => name);
   const names = lines.length > 1 ? [...fileNames, ...lineNames] : [...lineNames, ...fileNames];
   const name = names.find((candidate) => typeof candidate === 'string' && candidate.trim());
+  if (name?.includes('\uFFFD')) {
+    throw new GpxError(
+      'malformed',
+      `The name "${name}" is not valid UTF-8. Save the file as UTF-8, or declare its encoding.`,
+    );
+  }
   return name ? name.trim().replace(/\s+/g, ' ').normalize('NFC') : null;
 }
 

@@ -48,6 +48,10 @@ describe('parseGpx', () => {
     expect(parseText(text, 'latin1').name).toBe('Cœur d’été');
   });
 
+  it('rejects a name in an undeclared encoding', () => {
+    expect(() => parseText(createTrackXml('Crête'), 'latin1')).toThrow(/is not valid UTF-8/);
+  });
+
   it.each([
     ['<![CDATA[Lac & col]]>', 'Lac & col'],
     ['Lac &amp; cr&#234;te', 'Lac & crête'],
@@ -83,7 +87,7 @@ describe('parseGpx', () => {
     ],
     ['no points', '<gpx version="1.1"/>', /no track or route/],
     ['another XML format', '<kml><Document/></kml>', /not GPX/],
-    ['no content', '', /not GPX/],
+    ['no content', '', /is empty/],
     ['its end cut off', createTrackXml('Tour').slice(0, -20), /truncated/],
     [
       'a latitude out of range',
