@@ -35,6 +35,10 @@ export function collectNodes(level, cellKey, edges) {
   return nodes;
 }
 
+export function getFarNode(nodes, { edge, side }) {
+  return nodes.get(getNodeKey(getEndCoordinates(edge)[1 - side]));
+}
+
 function isRoundaboutExit(carArcs) {
   const isOnRoundabout = ({ edge }) => edge.flags & EDGE_FLAGS.roundabout;
   return (

@@ -123,6 +123,23 @@ describe('hierarchy', () => {
     expect(listStreets(await drive('A', 'D'))).toEqual(['AB', 'BC', 'CD']);
   });
 
+  it('reaches a car ferry through harbour roads far from both ends', async () => {
+    const harbourRoad = { highway: 'service' };
+    const { drive } = await buildAsciiMap({
+      map: `A${'-'.repeat(299)}BC~~DE${'-'.repeat(299)}F`,
+      gridSizeM: 500,
+      northWest: { lat: 45.98, lon: 5.99 },
+      ways: {
+        AB: PRIMARY,
+        BC: harbourRoad,
+        CD: { highway: undefined, route: 'ferry', motorcar: 'yes' },
+        DE: harbourRoad,
+        EF: PRIMARY,
+      },
+    });
+    expect(listInstructions(await drive('A', 'F'))).toContain('ferry');
+  });
+
   it('obeys a turn restriction on the national level', async () => {
     const { drive } = await buildAsciiMap({
       map: `

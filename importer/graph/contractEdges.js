@@ -1,7 +1,7 @@
 import { computeTurnAngle } from '@embellie/domain/routing/arcs';
 import { NODE_FLAGS } from '@embellie/domain/routing/cellFormat';
 import { computeTurnCost } from '@embellie/domain/routing/turnRules';
-import { getEndCoordinates, getNodeKey } from './cellNodes.js';
+import { getFarNode } from './cellNodes.js';
 
 /** Half the local radius, so that a search cannot jump over the surroundings of its destination. */
 const MAX_CONTRACTED_LENGTH_M = 4000;
@@ -37,10 +37,6 @@ function isSameRoad(first, second) {
     isOpen(first, 0) === isOpen(second, 1) &&
     isOpen(first, 1) === isOpen(second, 0)
   );
-}
-
-function getFarNode(nodes, { edge, side }) {
-  return nodes.get(getNodeKey(getEndCoordinates(edge)[1 - side]));
 }
 
 /** A node can go if passing it needs no cost, rule or instruction, and no other cell names it. */

@@ -2,6 +2,7 @@ import { getCellKey, LEVELS, LOCAL_LEVEL } from '@embellie/domain/routing/cellGr
 import { collectNodes, computeNodeFlags, getNodeKey } from './cellNodes.js';
 import { contractEdges } from './contractEdges.js';
 import { encodeCell, listEdges } from './encodeCell.js';
+import { promoteFerryAccess } from './ferryAccess.js';
 import { measureEdge } from './measureEdge.js';
 import { groupByCell, packEdge, packSpan, unpackEdge, unpackSpan } from './spillRecords.js';
 import { splitWay } from './splitWay.js';
@@ -60,6 +61,7 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
       for (const node of nodesByKey.values()) {
         if (node.isInner) node.flags = computeNodeFlags(node);
       }
+      promoteFerryAccess(nodesByKey);
     } else {
       contractEdges(nodesByKey);
     }

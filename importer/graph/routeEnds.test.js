@@ -120,7 +120,7 @@ describe('a place beyond the road', () => {
             |
             |       W
             P-------Q
-            .
+            2
             1
       `,
       ways: { ATB: {}, TPQW: { highway: 'path' } },
@@ -139,6 +139,11 @@ describe('a place beyond the road', () => {
     const route = await drive('A', '1');
     expect(listLegs(route)).toEqual(['car 400', 'foot 300', 'straight 200']);
     expect(route.steps.at(-2)).toMatchObject({ type: 'straightLine', bearing: 180 });
+  });
+
+  it('heads straight for the place from the pathless stretch', async () => {
+    const { walk } = await buildValley();
+    expect(listLegs(await walk('2', '1'))).toEqual(['straight 100']);
   });
 
   it('covers the whole geometry with its legs', async () => {

@@ -96,6 +96,12 @@ function createFootProfile(tags, roadClass) {
   };
 }
 
+/** Signs give a motorway's number, and any other road's name. */
+function readName({ highway, name, ref }) {
+  const label = highway === 'motorway' ? (ref ?? name) : (name ?? ref);
+  return (label ?? '').slice(0, MAX_NAME_LENGTH);
+}
+
 function readFlags(tags, roadClass) {
   return (
     roadClass.flags |
@@ -119,7 +125,7 @@ export function createWayProfile(tags) {
     foot,
     level: car ? roadClass.level : LOCAL_LEVEL,
     flags: readFlags(tags, roadClass),
-    name: (tags.name ?? tags.ref ?? '').slice(0, MAX_NAME_LENGTH),
+    name: readName(tags),
     followsTerrain: !hasTag(tags, 'bridge') && !hasTag(tags, 'tunnel'),
   };
 }

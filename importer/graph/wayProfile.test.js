@@ -48,3 +48,8 @@ it.each([
 it('names an unnamed road by its number', () => {
   expect(createWayProfile({ highway: 'primary', ref: 'D 1508' }).name).toBe('D 1508');
 });
+
+it('names a motorway by its number rather than its name', () => {
+  const tags = { highway: 'motorway', ref: 'A 40', name: 'Autoroute Blanche' };
+  expect(createWayProfile(tags).name).toBe('A 40');
+});

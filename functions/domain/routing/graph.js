@@ -24,25 +24,27 @@ export function openGraph({ loadCell, yieldControl, limits = DEFAULT_LIMITS }) {
   const cellPromises = new Map();
   let stepCount = 0;
 
-  async function getCell(key) {
-    if (!cellPromises.has(key)) {
-      if (cellPromises.size >= limits.maxCellCount) {
-        throw new RouteError('searchLimit', `The route needs over ${limits.maxCellCount} cells`);
-      }
-      cellPromises.set(key, loadCell(key));
+  /** Starts loading the cells that are new to this request, or none if they exceed the limit. */
+  function requestCells(keys) {
+    const newKeys = new Set(keys.filter((key) => !cellPromises.has(key)));
+    if (cellPromises.size + newKeys.size > limits.maxCellCount) {
+      throw new RouteError('searchLimit', `The route needs over ${limits.maxCellCount} cells`);
     }
-    return cellPromises.get(key);
+    for (const key of newKeys) cellPromises.set(key, loadCell(key));
   }
 
   /** Loads the cells concurrently and returns those that exist. */
   async function getCells(keys) {
-    const cells = await Promise.all(keys.map(getCell));
+    requestCells(keys);
+    const cells = await Promise.all(keys.map((key) => cellPromises.get(key)));
     return cells.filter((cell) => cell !== null);
   }
 
   /** Returns `{ cell, node }` for the cell of `level` that holds the arcs of a node, or null. */
   async function locateNode(level, sourceCell, sourceNode) {
-    const cell = await getCell(getCellKey(level, getNodeCoordinate(sourceCell, sourceNode)));
+    const key = getCellKey(level, getNodeCoordinate(sourceCell, sourceNode));
+    if (!cellPromises.has(key)) requestCells([key]);
+    const cell = await cellPromises.get(key);
     if (cell === null) return null;
     const node = findInnerNode(
       cell,

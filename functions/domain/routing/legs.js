@@ -4,7 +4,14 @@ import { RouteError } from './errors.js';
 import { searchHierarchy } from './hierarchy.js';
 import { createSections, getFirstCoordinate, getLastCoordinate, sumDistanceM } from './sections.js';
 import { MAX_SNAP_DISTANCE_M, snapPosition } from './snapping.js';
-import { CAR_MODE, FOOT_MODE, isTooFarToWalk, MAX_WALK_DISTANCE_KM } from './travelModes.js';
+import {
+  CAR_MODE,
+  computeTravelTimeS,
+  FOOT_MODE,
+  isTooFarToWalk,
+  MAX_WALK_DISTANCE_KM,
+  WALKING_SPEED_KMH,
+} from './travelModes.js';
 
 /** A smaller gap between a requested position and the network needs no leg of its own. */
 const MIN_LEG_GAP_M = 30;
@@ -93,13 +100,26 @@ async function planNetworkLegs(graph, { origin, destination, headingDegrees }, m
   return finalWalk ? [mainLeg, { mode: FOOT_MODE, sections: finalWalk.walk }] : [mainLeg];
 }
 
-function listStraightLegs(from, to) {
-  return computeDistanceM(from, to) < MIN_LEG_GAP_M ? [] : [{ from, to }];
+function createStraightLeg(from, to) {
+  const distanceM = computeDistanceM(from, to);
+  return { from, to, distanceM, durationS: computeTravelTimeS(distanceM, WALKING_SPEED_KMH) };
+}
+
+/** Joins `networkLegs` to the requested positions with straight legs where they fall short. */
+function addStraightLegs(networkLegs, { origin, destination }) {
+  const [firstLegs, lastLegs] = [
+    createStraightLeg(origin, getFirstCoordinate(networkLegs[0].sections)),
+    createStraightLeg(getLastCoordinate(networkLegs.at(-1).sections), destination),
+  ].map((leg) => (leg.distanceM < MIN_LEG_GAP_M ? [] : [leg]));
+  // Someone already on the last, pathless stretch must not be sent back to the network.
+  const directLeg = createStraightLeg(origin, destination);
+  if (directLeg.distanceM < sumDistanceM([...firstLegs, ...lastLegs])) return [directLeg];
+  return [...firstLegs, ...networkLegs, ...lastLegs];
 }
 
 /**
- * Plans the legs of a route: `{ mode, sections }` on the network, and `{ from, to }` for a
- * straight line between the network and a requested position.
+ * Plans the legs of a route: `{ mode, sections }` on the network, and
+ * `{ from, to, distanceM, durationS }` for a straight line between the network and a requested position.
  */
 export async function planLegs(graph, request) {
   const { origin, destination, travelMode } = request;
@@ -108,10 +128,5 @@ export async function planLegs(graph, request) {
     const message = `origin and destination are over ${MAX_WALK_DISTANCE_KM} km apart`;
     throw new RouteError('tooFarToWalk', message);
   }
-  const networkLegs = await planNetworkLegs(graph, request, mode);
-  return [
-    ...listStraightLegs(origin, getFirstCoordinate(networkLegs[0].sections)),
-    ...networkLegs,
-    ...listStraightLegs(getLastCoordinate(networkLegs.at(-1).sections), destination),
-  ];
+  return addStraightLegs(await planNetworkLegs(graph, request, mode), request);
 }

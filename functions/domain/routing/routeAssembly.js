@@ -1,15 +1,10 @@
-import { computeBearing, computeDistanceM } from '../geo.js';
+import { computeBearing } from '../geo.js';
 import { encodeRouteGeometry, isSameCoordinate } from './geometry.js';
 import { listManoeuvres } from './manoeuvres.js';
 import { readSectionCoordinates, sumDistanceM, sumDurationS } from './sections.js';
-import { computeTravelTimeS, FOOT_MODE, WALKING_SPEED_KMH } from './travelModes.js';
+import { FOOT_MODE } from './travelModes.js';
 
 const STRAIGHT_LEG = 'straight';
-
-function measureStraightLeg({ from, to }) {
-  const distanceM = computeDistanceM(from, to);
-  return { distanceM, durationS: computeTravelTimeS(distanceM, WALKING_SPEED_KMH) };
-}
 
 /** Appends `coordinates` to `points`, and returns the index of the point where they start. */
 function appendPoints(points, coordinates) {
@@ -31,9 +26,7 @@ function createStep({ type, direction = 'straight', streetName = '' }, legType, 
 
 function appendStraightLeg(points, leg) {
   const pointIndex = appendPoints(points, [leg.from, leg.to]);
-  return [
-    createStep({ type: 'straightLine' }, STRAIGHT_LEG, pointIndex, [measureStraightLeg(leg)]),
-  ];
+  return [createStep({ type: 'straightLine' }, STRAIGHT_LEG, pointIndex, [leg])];
 }
 
 function appendNetworkLeg(points, { mode, sections }, isFinalWalk) {
@@ -73,7 +66,7 @@ function finishSteps(steps, points) {
 
 /** Returns the `{ distanceM, durationS }` of the result of `planLegs`. */
 export function computeTotals(plannedLegs) {
-  const parts = plannedLegs.flatMap((leg) => leg.sections ?? measureStraightLeg(leg));
+  const parts = plannedLegs.flatMap((leg) => leg.sections ?? leg);
   return {
     distanceM: Math.round(sumDistanceM(parts)),
     durationS: Math.round(sumDurationS(parts)),
