@@ -9,6 +9,7 @@ import { assertServerRunning } from '../dev/processes/prerequisites.js';
 import { runCommand } from '../dev/processes/runCommand.js';
 import { runProcess } from '../dev/processes/startProcess.js';
 import { ROOT_DIRECTORY } from '../dev/project.js';
+import { activateSharedDataset } from './support/sharedDataset.js';
 
 const REUSE_OPTION = '--reuse-backend';
 const WORKER_OPTION_PATTERN = /^(-i$|-w|--runInBand|--maxWorkers)/;
@@ -35,6 +36,7 @@ async function prepareBackend(scope, testFiles) {
   } else if (testFiles.some((file) => file.startsWith('test/'))) {
     console.log(`Starting the test backend (logs in ${getWorkingDirectory('test')})`);
     await startBackend(scope, 'test');
+    await activateSharedDataset();
   }
 }
 
