@@ -145,6 +145,31 @@ service cloud.firestore {
       allow update: if ownsStoredDocument() && isValidStop(request.resource.data);
     }
 
+    match /checklistItems/{documentId} {
+      function hasValidSubject(item) {
+        return 'tripId' in item
+          ? !('placeId' in item) && item.checklistId == 'trip_' + item.tripId && ownsTrip(item.tripId)
+          : item.checklistId == 'place_' + item.placeId;
+      }
+
+      function isValidItem(item) {
+        return item.keys().hasOnly(['userId', 'checklistId', 'tripId', 'placeId', 'itemId', 'label',
+            'source', 'checked', 'isDeleted', 'addedAt'])
+          && isUser(item.userId)
+          && documentId == item.userId + '_' + item.checklistId + '_' + item.itemId
+          && isText(item.label, 1, 80)
+          && item.source in ['weather', 'place_type', 'custom']
+          && item.get('checked', false) is bool
+          && item.get('isDeleted', false) is bool
+          && item.get('addedAt', 0) is number
+          && hasValidSubject(item);
+      }
+
+      allow read, delete: if ownsStoredDocument();
+      allow create: if isValidItem(request.resource.data);
+      allow update: if ownsStoredDocument() && isValidItem(request.resource.data);
+    }
+
     match /trails/{placeId} {
       allow get: if true;
     }

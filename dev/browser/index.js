@@ -5,6 +5,7 @@ import { App } from '../../src/App.js';
 import { locale } from '../../src/platform/locale.js';
 import { BUNDLED_PORTS, createEmulatorServices } from '../createEmulatorServices.js';
 import { createSimulatedLocation } from '../standIns/createSimulatedLocation.js';
+import { createSimulatedNotifications } from '../standIns/createSimulatedNotifications.js';
 import { createMapStandIn } from './map/index.js';
 import { connectivity } from './standIns/connectivity.js';
 import { linking } from './standIns/linking.js';
@@ -29,6 +30,7 @@ const services = {
     permissionStatus: previewOptions.locationPermission,
   }),
   map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl }),
+  notifications: createSimulatedNotifications(),
   sharing,
   storage: AsyncStorage,
 };

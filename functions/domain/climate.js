@@ -11,7 +11,6 @@ const CELLS_PER_DEGREE = 10;
 // The archive lags five days, so the previous year is incomplete at the start of January.
 const ARCHIVE_LAG_MS = 7 * 24 * 60 * 60 * 1000;
 const MIN_VALUE_COUNT_PER_MONTH = 28;
-const MIN_GOOD_SCORE = 65;
 const MIN_FAIR_SCORE = 40;
 const BEST_SEASON_SCORE_RATIO = 0.85;
 
@@ -67,10 +66,13 @@ export function scoreClimateMonths(category, normals) {
   });
 }
 
-/** Returns `good`, `fair` or `poor`. */
-export function getClimateRating(score) {
-  if (score >= MIN_GOOD_SCORE) return 'good';
-  return score >= MIN_FAIR_SCORE ? 'fair' : 'poor';
+/** Rates each month `best` (within 15% of the top score), else `fair` or, under 40, `avoid`. */
+export function rateClimateMonths(months) {
+  const minBestScore = BEST_SEASON_SCORE_RATIO * Math.max(...months.map(({ score }) => score));
+  return months.map(({ score }) => {
+    if (score > 0 && score >= minBestScore) return 'best';
+    return score >= MIN_FAIR_SCORE ? 'fair' : 'avoid';
+  });
 }
 
 /** Groups month numbers into `{ startMonth, endMonth }` runs, which may cross the new year. */
@@ -86,16 +88,12 @@ function groupMonthRanges(monthNumbers) {
     });
 }
 
-/**
- * Returns `{ bestSeasons, monthsToAvoid }`, each a list of `{ startMonth, endMonth }`. The best
- * months score within 15% of the top score; the months to avoid are the other poor months.
- */
+/** Returns `{ bestSeasons, monthsToAvoid }`, each a list of `{ startMonth, endMonth }`. */
 export function summarizeClimate(months) {
-  const minBestScore = BEST_SEASON_SCORE_RATIO * Math.max(...months.map(({ score }) => score));
-  const isBest = ({ score }) => score > 0 && score >= minBestScore;
-  const isAvoided = (month) => !isBest(month) && getClimateRating(month.score) === 'poor';
-  return {
-    bestSeasons: groupMonthRanges(months.filter(isBest).map(({ month }) => month)),
-    monthsToAvoid: groupMonthRanges(months.filter(isAvoided).map(({ month }) => month)),
-  };
+  const ratings = rateClimateMonths(months);
+  const listRanges = (rating) =>
+    groupMonthRanges(
+      months.filter((_, index) => ratings[index] === rating).map(({ month }) => month),
+    );
+  return { bestSeasons: listRanges('best'), monthsToAvoid: listRanges('avoid') };
 }

@@ -2,7 +2,7 @@ import { listCalendarDates } from './calendar.js';
 import {
   computeNormals,
   getClimatePeriod,
-  getClimateRating,
+  rateClimateMonths,
   scoreClimateMonths,
   summarizeClimate,
 } from './climate.js';
@@ -77,9 +77,10 @@ describe('scoreClimateMonths', () => {
   });
 });
 
-describe('getClimateRating', () => {
+describe('rateClimateMonths', () => {
   it('changes at 40 and at 65', () => {
-    expect([39, 40, 64, 65].map(getClimateRating)).toEqual(['poor', 'fair', 'fair', 'good']);
+    const months = [39, 40, 84, 85, 100].map((score) => ({ score }));
+    expect(rateClimateMonths(months)).toEqual(['avoid', 'fair', 'fair', 'best', 'best']);
   });
 });
 

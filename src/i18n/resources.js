@@ -2,10 +2,13 @@ import aboutEn from './en/about.json';
 import accountEn from './en/account.json';
 import appEn from './en/app.json';
 import categoriesEn from './en/categories.json';
+import checklistsEn from './en/checklists.json';
+import climateEn from './en/climate.json';
 import commonEn from './en/common.json';
 import exploreEn from './en/explore.json';
 import mapEn from './en/map.json';
 import placesEn from './en/places.json';
+import remindersEn from './en/reminders.json';
 import trailsEn from './en/trails.json';
 import tripsEn from './en/trips.json';
 import weatherEn from './en/weather.json';
@@ -13,10 +16,13 @@ import aboutFr from './fr/about.json';
 import accountFr from './fr/account.json';
 import appFr from './fr/app.json';
 import categoriesFr from './fr/categories.json';
+import checklistsFr from './fr/checklists.json';
+import climateFr from './fr/climate.json';
 import commonFr from './fr/common.json';
 import exploreFr from './fr/explore.json';
 import mapFr from './fr/map.json';
 import placesFr from './fr/places.json';
+import remindersFr from './fr/reminders.json';
 import trailsFr from './fr/trails.json';
 import tripsFr from './fr/trips.json';
 import weatherFr from './fr/weather.json';
@@ -26,10 +32,13 @@ const FEATURES = {
   account: { en: accountEn, fr: accountFr },
   app: { en: appEn, fr: appFr },
   categories: { en: categoriesEn, fr: categoriesFr },
+  checklists: { en: checklistsEn, fr: checklistsFr },
+  climate: { en: climateEn, fr: climateFr },
   common: { en: commonEn, fr: commonFr },
   explore: { en: exploreEn, fr: exploreFr },
   map: { en: mapEn, fr: mapFr },
   places: { en: placesEn, fr: placesFr },
+  reminders: { en: remindersEn, fr: remindersFr },
   trails: { en: trailsEn, fr: trailsFr },
   trips: { en: tripsEn, fr: tripsFr },
   weather: { en: weatherEn, fr: weatherFr },

@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { useUserDocumentSync } from '../account/hooks/useUserDocumentSync.js';
 import { watchSession } from '../account/services/session.js';
+import { useGuestChecklistAdoption } from '../checklists/hooks/useGuestChecklistAdoption.js';
+import { useReminders } from '../reminders/hooks/useReminders.js';
 import { useServices } from '../services/ServicesContext.js';
 import { startSync } from '../store/startSync.js';
 import { useTripSync } from '../trips/hooks/useTripSync.js';
@@ -17,6 +19,8 @@ export function BackgroundTasks() {
   useEffect(() => startSync(store, services), [store, services]);
   useUserDocumentSync();
   useTripSync();
+  useGuestChecklistAdoption();
+  useReminders();
   useNoticeToasts();
   useDeepLinks();
   return null;

@@ -2,6 +2,8 @@ import { AboutScreen } from '../account/screens/AboutScreen.js';
 import { PasswordResetScreen } from '../account/screens/PasswordResetScreen.js';
 import { ProfileScreen } from '../account/screens/ProfileScreen.js';
 import { SignInScreen } from '../account/screens/SignInScreen.js';
+import { PlaceChecklistScreen } from '../checklists/screens/PlaceChecklistScreen.js';
+import { TripChecklistScreen } from '../checklists/screens/TripChecklistScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
 import { WeekendScreen } from '../explore/screens/WeekendScreen.js';
 import { PlaceDetailScreen } from '../places/screens/PlaceDetailScreen.js';
@@ -30,9 +32,11 @@ export const STACK_SCREENS = {
   EditTrip: EditTripScreen,
   NewTrip: NewTripScreen,
   PasswordReset: PasswordResetScreen,
+  PlaceChecklist: PlaceChecklistScreen,
   PlaceDetail: PlaceDetailScreen,
   SignIn: SignInScreen,
   TrailDetail: TrailDetailScreen,
+  TripChecklist: TripChecklistScreen,
   TripDetail: TripDetailScreen,
   TripMap: TripMapScreen,
   Weekend: WeekendScreen,

@@ -5,6 +5,7 @@ import { linking } from './linking.js';
 import { locale } from './locale.js';
 import { location } from './location.js';
 import { createMapService } from './map.js';
+import { notifications } from './notifications.js';
 import { sharing } from './sharing.js';
 
 /** Returns the services that the phone provides. The entry point adds the backend's. */
@@ -17,6 +18,7 @@ export function createDeviceServices() {
     locale,
     location,
     map: createMapService(),
+    notifications,
     sharing,
     storage: AsyncStorage,
   };

@@ -1,5 +1,7 @@
+import { checklistsSlice, guestChecklistsSlice } from '../checklists/store/checklistSlices.js';
 import { exploreSlice } from '../explore/exploreSlice.js';
 import { mapSlice } from '../map/mapSlice.js';
+import { remindersSlice } from '../reminders/remindersSlice.js';
 import { declinedOffersSlice } from '../trips/store/declinedOffersSlice.js';
 import { tripsSlice } from '../trips/store/tripsSlice.js';
 import { connectivitySlice } from './connectivitySlice.js';
@@ -11,10 +13,17 @@ import { writeQueueSlice } from './writeQueueSlice.js';
 // The state of a persisted slice is an object, and each of its keys is stored as one record.
 
 /** Persisted, and kept whoever is signed in. */
-export const DEVICE_SLICES = [sessionSlice, settingsSlice, mapSlice, exploreSlice];
+export const DEVICE_SLICES = [
+  sessionSlice,
+  settingsSlice,
+  mapSlice,
+  exploreSlice,
+  guestChecklistsSlice,
+  remindersSlice,
+];
 
 /** Persisted under the uid, and replaced when the account changes. */
-export const ACCOUNT_SLICES = [writeQueueSlice, tripsSlice, declinedOffersSlice];
+export const ACCOUNT_SLICES = [writeQueueSlice, tripsSlice, declinedOffersSlice, checklistsSlice];
 
 /** Not persisted. */
 export const MEMORY_SLICES = [connectivitySlice, noticesSlice];

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon.js';
 import { layout } from './layout.js';
@@ -6,7 +6,8 @@ import { Text } from './Text.js';
 import { colors, TOUCH_TARGET } from './theme.js';
 import { Touchable } from './Touchable.js';
 
-export function CheckboxRow({ label, isChecked, onChange, style }) {
+/** A checkbox beside its `label`, or beside `children` when it needs more than one line. */
+export function CheckboxRow({ label, isChecked, onChange, style, children }) {
   return (
     <Touchable
       role="checkbox"
@@ -20,7 +21,7 @@ export function CheckboxRow({ label, isChecked, onChange, style }) {
         size={24}
         color={isChecked ? colors.success : colors.muted}
       />
-      <Text style={layout.fill}>{label}</Text>
+      <View style={layout.fill}>{children ?? <Text>{label}</Text>}</View>
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { createEmulatorServices } from '../../dev/createEmulatorServices.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
+import { createSimulatedNotifications } from '../../dev/standIns/createSimulatedNotifications.js';
 import { createFakeConnectivity } from './createFakeConnectivity.js';
 import { createFakeLinking } from './createFakeLinking.js';
 import { createFakeMap } from './createFakeMap.js';
@@ -37,6 +38,7 @@ export function createTestServices(overrides = {}) {
     locale: { language: 'en' },
     location: createSimulatedLocation({ position: ANNECY }),
     map: createFakeMap(),
+    notifications: createSimulatedNotifications(),
     sharing: { shareText: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) },
     storage: createMemoryStorage(),
     ...overrides,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RemindersRow } from '../../reminders/components/RemindersRow.js';
 import { layout } from '../../ui/layout.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -20,6 +21,7 @@ export function ProfileScreen({ navigation }) {
       {account ? <AccountCard account={account} /> : <SignInCard />}
       <ListGroup>
         <LanguageRow />
+        <RemindersRow />
         <ListRow
           icon="information-outline"
           title={t('about.title')}

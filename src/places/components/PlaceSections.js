@@ -1,4 +1,6 @@
+import { PlaceChecklistLink } from '../../checklists/components/PlaceChecklistLink.js';
 import { TrailSummary } from '../../trails/components/TrailSummary.js';
+import { ClimateCard } from '../../weather/components/ClimateCard.js';
 import { PlaceDescription } from './PlaceDescription.js';
 import { PlaceLocation } from './PlaceLocation.js';
 import { PlaceWeather } from './PlaceWeather.js';
@@ -9,7 +11,9 @@ export function PlaceSections({ place }) {
     <>
       {place.trailPreview && <TrailSummary place={place} />}
       <PlaceWeather place={place} />
+      <ClimateCard place={place} />
       <PlaceDescription place={place} />
+      <PlaceChecklistLink place={place} />
       <PlaceLocation place={place} />
     </>
   );

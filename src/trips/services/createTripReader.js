@@ -1,17 +1,11 @@
-import { collection, query, where } from 'firebase/firestore';
-import { readDocuments } from '../../services/readFirestore.js';
+import { where } from 'firebase/firestore';
+import { readOwnDocuments } from '../../services/readOwnDocuments.js';
 
 /** Returns the Firestore reads that `pullTrips` needs. */
-export function createTripReader({ auth, db }) {
-  async function readOwnDocuments(collectionName, uid, ...filters) {
-    await auth.authStateReady();
-    return readDocuments(
-      query(collection(db, collectionName), where('userId', '==', uid), ...filters),
-    );
-  }
-
+export function createTripReader(firebase) {
   return {
-    readTrips: (uid) => readOwnDocuments('trips', uid),
-    readStops: (uid, tripId) => readOwnDocuments('tripStops', uid, where('tripId', '==', tripId)),
+    readTrips: (uid) => readOwnDocuments(firebase, 'trips', uid),
+    readStops: (uid, tripId) =>
+      readOwnDocuments(firebase, 'tripStops', uid, where('tripId', '==', tripId)),
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters.js';
+import { IconButton } from '../../../ui/IconButton.js';
 import { ScreenHeader } from '../../../ui/ScreenHeader.js';
 import { describeTrip } from '../../tripText.js';
 import { TripMenu } from './TripMenu.js';
@@ -16,6 +17,11 @@ export function TripHeader({ trip }) {
       subtitle={describeTrip(trip, { t, format })}
       onBack={navigation.goBack}
     >
+      <IconButton
+        icon="format-list-checks"
+        accessibilityLabel={t('checklists.title')}
+        onPress={() => navigation.navigate('TripChecklist', { tripId: trip.id })}
+      />
       <TripMenu trip={trip} />
     </ScreenHeader>
   );

@@ -21,6 +21,7 @@ import { NearbySuggestions } from './NearbySuggestions.js';
 import { RearrangementOffer } from './RearrangementOffer.js';
 import { DRAG_DELAY_MS, StopRow } from './StopRow.js';
 import { TripHeader } from './TripHeader.js';
+import { TypicalDayWeather } from './TypicalDayWeather.js';
 
 const MAP_HEIGHT = 212;
 
@@ -51,6 +52,7 @@ export function TripProgramme({ trip }) {
       </MapCard>
       <DayTabs trip={trip} forecast={forecast} selectedIndex={dayIndex} onSelect={selectDay} />
       <ForecastStatus forecast={forecast} />
+      <TypicalDayWeather trip={trip} dayIndex={dayIndex} />
       <RearrangementOffer trip={trip} forecastDays={forecast.days} />
     </View>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters.js';
+import { ReminderLine } from '../../../reminders/components/ReminderLine.js';
 import { useToday } from '../../../services/useToday.js';
 import { Card } from '../../../ui/Card.js';
 import { IconText } from '../../../ui/IconText.js';
@@ -69,6 +70,7 @@ export function DateFields() {
           {t('trips.form.forecastUntil', { date: formatDate(lastForecastDate) })}
         </IconText>
       )}
+      <ReminderLine startDate={startDate} />
     </>
   );
 }
