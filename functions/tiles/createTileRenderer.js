@@ -17,7 +17,7 @@ import { LABEL_MARGIN_POINTS } from './placeLabels.js';
 import { COLORS } from './style.js';
 
 const PIXELS_PER_POINT = TILE_PIXEL_SIZE / TILE_POINT_SIZE;
-// A decoded cell takes about ten times its encoded size.
+// A decoded cell takes about eight times its encoded size.
 const CELL_CACHE_BYTES = 24 * 1024 * 1024;
 
 function listLabelCandidates(tile, cells) {
