@@ -5,3 +5,14 @@ export { cleanUpDeletedTrip } from './trips/index.js';
 export { findRoute, measureRouteLegs } from './routing/index.js';
 export { listTripCandidates, searchPlaces, searchTowns } from './search/index.js';
 export { getAreaManifest, getOfflinePack } from './offline/index.js';
+export { cleanUpDeletedPhoto, getPhoto, uploadPhoto } from './photos/index.js';
+export { precheckSubmission, processSubmission } from './submissions/index.js';
+export {
+  processDangerConfirmation,
+  processDangerReport,
+  processReview,
+  processVote,
+  runCommunityJobs,
+} from './community/index.js';
+export { moderateContent, processContentReport, setModeratorRole } from './moderation/index.js';
+export { deleteAccount } from './accounts/index.js';

@@ -1,20 +1,28 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { FUNCTIONS_REGION } from '@embellie/domain/region';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { ImportError } from './ImportError.js';
 
 const EMULATOR_PROJECT_ID = 'demo-embellie';
-const DEFAULT_EMULATOR_PORT = 8080;
+const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
-function getEmulatorHost({ FIRESTORE_EMULATOR_HOST, EMBELLIE_PORT_OFFSET }) {
-  if (FIRESTORE_EMULATOR_HOST) return FIRESTORE_EMULATOR_HOST;
+function getEmulatorHost(name, { EMBELLIE_PORT_OFFSET } = process.env) {
   if (!/^\d{0,5}$/.test(EMBELLIE_PORT_OFFSET ?? '')) {
     throw new ImportError(
       `EMBELLIE_PORT_OFFSET must be a port offset; received "${EMBELLIE_PORT_OFFSET}".`,
     );
   }
-  return `127.0.0.1:${DEFAULT_EMULATOR_PORT + Number(EMBELLIE_PORT_OFFSET ?? 0)}`;
+  return `127.0.0.1:${EMULATOR_PORTS[name] + Number(EMBELLIE_PORT_OFFSET ?? 0)}`;
+}
+
+function selectEmulators(projectId) {
+  process.env.FIRESTORE_EMULATOR_HOST ||= getEmulatorHost('firestore');
+  process.env.FIREBASE_AUTH_EMULATOR_HOST ||= getEmulatorHost('auth');
+  process.env.PUBLIC_FUNCTIONS_URL ||= `http://${getEmulatorHost('functions')}/${projectId}/${FUNCTIONS_REGION}`;
+  // Without it, the Admin SDK probes for a Google Cloud metadata server.
+  process.env.METADATA_SERVER_DETECTION = 'none';
 }
 
 /** The Admin SDK would retry a refused connection for minutes without a message. */
@@ -37,11 +45,8 @@ async function assertEmulatorIsRunning(host) {
  * project, the database is the local emulator.
  */
 export async function connectDatabase(projectId = EMULATOR_PROJECT_ID) {
-  if (projectId.startsWith('demo-')) {
-    process.env.FIRESTORE_EMULATOR_HOST = getEmulatorHost(process.env);
-    // Without it, the Admin SDK probes for a Google Cloud metadata server.
-    process.env.METADATA_SERVER_DETECTION = 'none';
-  }
+  process.env.GCLOUD_PROJECT = projectId;
+  if (projectId.startsWith('demo-')) selectEmulators(projectId);
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   if (emulatorHost) await assertEmulatorIsRunning(emulatorHost);
   return {

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@embellie/domain/region';
 import { LOOPBACK_HOST, PROJECT_ID } from '../project.js';
 import { STAND_INS } from '../standIns/index.js';
 
@@ -11,6 +12,7 @@ export function getBackendEnvironment(ports) {
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
     FUNCTIONS_HOST: `${LOOPBACK_HOST}:${ports.functions}`,
+    PUBLIC_FUNCTIONS_URL: `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
     // Without it, the Admin SDK probes for a Google Cloud metadata server.
     METADATA_SERVER_DETECTION: 'none',
     ...Object.assign({}, ...standInSettings),

@@ -3,7 +3,7 @@ import { runScheduledFunction } from '../backend/functionsClient.js';
 import { getAdminAuth } from '../backend/users.js';
 
 /** The `onSchedule` functions, as `{ name, intervalMs }`. The emulator never starts them itself. */
-const SCHEDULED_FUNCTIONS = [];
+const SCHEDULED_FUNCTIONS = [{ name: 'runCommunityJobs', intervalMs: 60_000 }];
 const VERIFICATION_INTERVAL_MS = 1000;
 
 /** Stands in for each user who follows the link in the verification email. */

@@ -1,3 +1,4 @@
+import { createAiHandler } from './ai/createAiHandler.js';
 import { createWeatherHandler } from './weather/createWeatherHandler.js';
 
 /**
@@ -16,5 +17,11 @@ export const STAND_INS = [
       ARCHIVE_API_URL: url,
       WEATHER_DAILY_BUDGET: '10000000',
     }),
+  },
+  {
+    name: 'ai',
+    createHandler: createAiHandler,
+    getSettings: (url) => ({ AI_API_URL: url, AI_MODEL: 'stand-in' }),
+    secrets: { AI_API_KEY: 'stand-in' },
   },
 ];

@@ -10,10 +10,27 @@ const ACCOUNT_SHARE = 0.1;
 const SIGNED_OUT_SHARE = 0.4;
 const ADDRESS_SHARE = 0.6;
 
+const toAccountKey = (uid) => `account ${uid}`;
+
+function getCounterReference(database, dayIndex, key) {
+  const id = createHash('sha256').update(`${dayIndex} ${key}`).digest('hex');
+  return database.collection('weatherBudgets').doc(id);
+}
+
+/** Deletes an account's counters: today's, and yesterday's, which may still await its TTL. */
+export function deleteAccountBudget(database, uid, now) {
+  const today = Math.floor(now / DAY_MS);
+  return Promise.all(
+    [today - 1, today].map((dayIndex) =>
+      getCounterReference(database, dayIndex, toAccountKey(uid)).delete(),
+    ),
+  );
+}
+
 function listQuotas({ uid, address }) {
   return [
     uid
-      ? { key: `account ${uid}`, share: ACCOUNT_SHARE, label: 'this account' }
+      ? { key: toAccountKey(uid), share: ACCOUNT_SHARE, label: 'this account' }
       : { key: `signed-out ${address}`, share: SIGNED_OUT_SHARE, label: 'signed-out use' },
     { key: `address ${address}`, share: ADDRESS_SHARE, label: 'this network address' },
     { key: 'total', share: 1, label: 'the server' },
@@ -25,11 +42,10 @@ export function createUpstreamBudget({ database, now, dailyLimit }) {
   function listCounters(caller) {
     const dayIndex = Math.floor(now() / DAY_MS);
     return listQuotas(caller).map(({ key, share, label }) => {
-      const id = createHash('sha256').update(`${dayIndex} ${key}`).digest('hex');
       return {
         label,
         limit: Math.ceil(share * dailyLimit),
-        reference: database.collection('weatherBudgets').doc(id),
+        reference: getCounterReference(database, dayIndex, key),
         expiresAt: new Date((dayIndex + 1) * DAY_MS),
       };
     });

@@ -19,6 +19,8 @@ const HEADER_ALIASES = {
   description_fr: [],
   description_en: [],
   wikidata_id: ['wikidata'],
+  photo: [],
+  photo_credit: ['credit photo'],
 };
 const FIELDS = Object.keys(HEADER_ALIASES);
 

@@ -2,6 +2,7 @@ import { basename } from 'node:path';
 import { importPlaces } from '../../functions/catalogue/importPlaces.js';
 import { ImportError } from '../ImportError.js';
 import { describeSkippedRows } from './describeSkippedRows.js';
+import { importRowPhotos } from './importRowPhotos.js';
 import { readPlaceCsv } from './readPlaceCsv.js';
 
 const CONFLICT_REASON = 'the id belongs to another place of this source (see --source)';
@@ -34,6 +35,20 @@ function describeImport({ path, rows, skippedRows, inferredCategory }, { results
   ];
 }
 
+async function importPhotos({ path, rows }, { results }, { database, log }) {
+  const photoRows = rows
+    .map((row, index) => ({ ...row, ...results[index] }))
+    .filter(({ photo, outcome }) => photo && outcome !== 'conflict');
+  if (photoRows.length === 0) return;
+  const { storedCount, unchangedCount, skippedRows } = await importRowPhotos(
+    database,
+    path,
+    photoRows,
+  );
+  const summary = `Photos: ${storedCount} stored, ${unchangedCount} unchanged, ${skippedRows.length} skipped.`;
+  log([summary, ...describeSkippedRows(skippedRows)].join('\n'));
+}
+
 /** Imports place files. All are read first, so a file that cannot be read changes nothing. */
 export async function importCsvFiles(paths, { database, options, progress, log }) {
   const files = [];
@@ -45,5 +60,6 @@ export async function importCsvFiles(paths, { database, options, progress, log }
     const outcome = await importPlaces(database, records, { onProgress: progress.update });
     progress.stop();
     log(describeImport(file, outcome).join('\n'));
+    await importPhotos(file, outcome, { database, log });
   }
 }

@@ -12,7 +12,7 @@ import {
   splitCoordinates,
 } from './parseCells.js';
 
-const MAX_LENGTHS = { id: 200, name: 200, description: 2000 };
+const MAX_LENGTHS = { id: 200, name: 200, description: 2000, photo: 1000 };
 
 function readText(row, field) {
   const maxLength = MAX_LENGTHS[field.split('_')[0]];
@@ -64,6 +64,12 @@ function readIdentifiers(row) {
   const sourceId = readText(row, 'id');
   if (row.wikidata_id) return { sourceId, wikidataId: parseWikidataId(row.wikidata_id) };
   return { sourceId, wikidataId: isWikidataId(sourceId) ? sourceId : undefined };
+}
+
+/** Returns `{ path, credit }` from the columns `photo` and `photo_credit`, or undefined. */
+export function parseRowPhoto(row) {
+  const path = readText(row, 'photo');
+  return path ? { path, credit: readText(row, 'photo_credit') ?? null } : undefined;
 }
 
 /** Returns the import record of `row`, its non-empty cells by field, or throws a RowError. */

@@ -5,7 +5,7 @@ import { getWordCategory } from '@embellie/domain/search/vocabulary';
 import { getSourceKey } from '../../functions/catalogue/recordIdentity.js';
 import { ImportError } from '../ImportError.js';
 import { findCategory, RowError } from './parseCells.js';
-import { parseRow } from './parseRow.js';
+import { parseRow, parseRowPhoto } from './parseRow.js';
 import { parseTable } from './parseTable.js';
 
 const MAX_FILE_SIZE_MB = 100;
@@ -46,8 +46,9 @@ function inferCategory({ headers, rows }) {
 }
 
 /**
- * Parses the text of a place file. Returns `rows` as `{ rowNumber, record }`, `skippedRows` as
- * `{ rowNumber, reason, value? }`, and `inferredCategory` if the file and options state none.
+ * Parses the text of a place file. Returns `rows` as `{ rowNumber, record, photo? }`,
+ * `skippedRows` as `{ rowNumber, reason, value? }`, and `inferredCategory` if the file and options
+ * state none.
  */
 export function parsePlaceCsv(text, { sourceName, category, headersByField }) {
   const table = parseTable(text, headersByField);
@@ -65,7 +66,7 @@ export function parsePlaceCsv(text, { sourceName, category, headersByField }) {
         throw new RowError(`an earlier row has the same ${repeatedFields}`, record.sourceId);
       }
       sourceKeys.add(sourceKey);
-      rows.push({ rowNumber, record });
+      rows.push({ rowNumber, record, photo: parseRowPhoto(fields) });
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       skippedRows.push({ rowNumber, reason: error.message, value: error.value });

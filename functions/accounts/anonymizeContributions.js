@@ -1,0 +1,68 @@
+import { getReviewId } from '@embellie/domain/community/reviews';
+import { updatePlace } from '../catalogue/catalogueTransaction.js';
+import { deleteDocuments, rewriteDocuments, updateDocuments } from '../shared/documents.js';
+
+const ANONYMOUS_AUTHOR = { userId: null, authorName: null };
+
+/** Selects the documents about any review by `uid`. Their `targetId`, and often id, contains it. */
+function queryByReviewAuthor(collection, uid) {
+  const prefix = getReviewId(uid, '');
+  return collection.where('targetId', '>=', prefix).where('targetId', '<', `${prefix}\uffff`);
+}
+
+/** A review's id contains the uid, so a review that stays moves to a random id. */
+async function anonymizeReviews(database, { uid, shouldDeleteContent }) {
+  const reviews = database.collection('reviews');
+  const queueEntries = queryByReviewAuthor(database.collection('moderationQueue'), uid);
+  // Its reports cannot follow a review to the new id, so a reported one is not kept.
+  const reportedIds = (await queueEntries.get()).docs.map((entry) => entry.get('targetId'));
+  await rewriteDocuments(reviews.where('userId', '==', uid), (transaction, review) => {
+    transaction.delete(review.ref);
+    const isDiscarded = review.get('status') === 'rejected' || reportedIds.includes(review.id);
+    if (shouldDeleteContent || isDiscarded) return;
+    transaction.create(reviews.doc(), { ...review.data(), ...ANONYMOUS_AUTHOR });
+  });
+  await deleteDocuments(queryByReviewAuthor(database.collection('votes'), uid));
+  await deleteDocuments(queryByReviewAuthor(database.collection('contentReports'), uid));
+  await deleteDocuments(queueEntries);
+  await updateDocuments(queryByReviewAuthor(database.collection('moderationActions'), uid), {
+    targetId: null,
+  });
+}
+
+function anonymizeSubmissions(database, uid) {
+  const query = database.collection('submissions').where('userId', '==', uid);
+  return rewriteDocuments(query, (transaction, submission) => {
+    if (submission.get('status') !== 'published') transaction.delete(submission.ref);
+    else transaction.update(submission.ref, { userId: null, appealNote: '' });
+  });
+}
+
+function anonymizePhotos(database, { uid, shouldDeleteContent }) {
+  const query = database.collection('photos').where('userId', '==', uid);
+  return rewriteDocuments(query, (transaction, photo) => {
+    const { status, source } = photo.data();
+    const isKept = status === 'published' || (status === 'pending' && source === 'community');
+    if (shouldDeleteContent || !isKept) transaction.delete(photo.ref);
+    else transaction.update(photo.ref, ANONYMOUS_AUTHOR);
+  });
+}
+
+/** Removes `uid` and the display name from public content and from the moderators' records. */
+export async function anonymizeContributions(database, deletion) {
+  const { uid } = deletion;
+  const queryByUser = (collectionName, field) =>
+    database.collection(collectionName).where(field, '==', uid);
+
+  // Submissions go first, so that none can publish a place or a photo during the later steps.
+  await anonymizeSubmissions(database, uid);
+  await anonymizePhotos(database, deletion);
+  await anonymizeReviews(database, deletion);
+  await updateDocuments(queryByUser('dangerReports', 'userId'), { userId: null });
+  for (const { id } of (await queryByUser('places', 'authorId').select().get()).docs) {
+    await updatePlace(database, id, { authorId: null });
+  }
+  await updateDocuments(queryByUser('moderationQueue', 'authorId'), { authorId: null });
+  await updateDocuments(queryByUser('moderationActions', 'authorId'), { authorId: null, note: '' });
+  await updateDocuments(queryByUser('moderationActions', 'moderatorId'), { moderatorId: null });
+}

@@ -1,0 +1,50 @@
+import sharp from 'sharp';
+import {
+  grantModerator,
+  seedImage,
+  seedSubmission,
+  seedUserDocument,
+} from '../../dev/community/writeContent.js';
+import { processImage } from '../../functions/photos/processImage.js';
+import { createUser, fetchIdToken, getDatabase } from './backend.js';
+
+export {
+  castVote,
+  confirmDanger,
+  grantModerator,
+  reportContent,
+  seedDangerReport,
+  seedReview,
+} from '../../dev/community/writeContent.js';
+
+/** Returns a plain JPEG as a Buffer. */
+export function createTestImage({ width = 80, height = 60, background = 'steelblue' } = {}) {
+  return sharp({ create: { width, height, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Creates a verified account that has a user document and has accepted the community rules. */
+export async function createContributor({ displayName = 'Demo 1', isModerator = false } = {}) {
+  const user = { ...(await createUser({ displayName })), displayName };
+  await seedUserDocument(user);
+  if (!isModerator) return user;
+  await grantModerator(user.uid);
+  return { ...user, idToken: await fetchIdToken(user) };
+}
+
+/** Takes `placeId`, `author` and any field of a photo, which is pending by default. */
+export async function seedPhoto(fields, database) {
+  return seedImage({ image: await processImage(await createTestImage()), ...fields }, database);
+}
+
+/** Submits a place with one photo, and returns its id without waiting for the check. */
+export async function submitPlace(author, values, database) {
+  const images = [await processImage(await createTestImage())];
+  return seedSubmission({ author, images, ...values }, database);
+}
+
+/** Returns the fields of the document at `path`, or undefined. */
+export async function readStored(path, database = getDatabase()) {
+  return (await database.doc(path).get()).data();
+}
