@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, toCalendarDate } from '@embellie/domain/calendar';
+import { addCalendarDays } from '@embellie/domain/calendar';
 import { screen, userEvent } from '@testing-library/react-native';
 import { commitWrites } from '../../src/services/commitWrites.js';
 import { buildCreationEntry } from '../../src/trips/store/tripWrites.js';
@@ -7,8 +7,11 @@ import { createTestServices } from './createTestServices.js';
 import { openTab, pressButton, renderApp, signUpTestUser } from './renderApp.js';
 import { createTripFixture } from './tripFixtures.js';
 
-/** Returns the calendar date `dayOffset` days from today. */
-export const getDate = (dayOffset) => addCalendarDays(toCalendarDate(Date.now()), dayOffset);
+/** Returns the date `dayOffset` days from today in France, where a test's forecast starts. */
+export function getDate(dayOffset) {
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
+  return addCalendarDays(today, dayOffset);
+}
 
 /** Starts the app on the Trips tab of a new account that has `trips` on the server. */
 export async function renderTripsTab({ trips = [], services = createTestServices() } = {}) {
