@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays } from '@embellie/domain/calendar';
 import { screen, userEvent } from '@testing-library/react-native';
 import { commitWrites } from '../../src/services/commitWrites.js';
+import { flushRecords } from '../../src/store/startSync.js';
+import { tripSaved } from '../../src/trips/store/tripsSlice.js';
 import { buildCreationEntry } from '../../src/trips/store/tripWrites.js';
 import { createTestServices } from './createTestServices.js';
 import { openTab, pressButton, renderApp, signUpTestUser } from './renderApp.js';
+import { restoreSignedInStore } from './restoreSignedInStore.js';
 import { createTripFixture } from './tripFixtures.js';
 
 /** Returns the date `dayOffset` days from today in France, where a test's forecast starts. */
@@ -30,6 +33,24 @@ export async function renderTripDetail(days, overrides, services) {
   const usedServices = await renderTripsTab({ trips: [trip], services });
   await openTrip(trip.name);
   return { trip, services: usedServices };
+}
+
+/** Starts the app offline with 100 stored trips of 30 days, on the one named "Trip 0". */
+export async function renderFirstOfManyTrips() {
+  const days = Array.from({ length: 30 }, (_, day) => [...'abcd'].map((id) => `${day}${id}`));
+  const services = createTestServices();
+  services.connectivity.setOnline(false);
+  const { uid } = await signUpTestUser(services);
+  const store = await restoreSignedInStore(services.storage, uid);
+  for (let index = 0; index < 100; index++) {
+    const fields = { id: `trip${index}`, name: `Trip ${index}`, createdAt: index };
+    store.dispatch(tripSaved(createTripFixture(days, { ...fields, endDate: '2027-07-17' })));
+  }
+  await store.dispatch(flushRecords());
+  await renderApp({ ...services, clock: { now: () => Date.UTC(2027, 0, 1) } });
+  await openTab('Trips');
+  await openTrip('Trip 0');
+  return { services, uid };
 }
 
 export async function openTrip(name) {
