@@ -46,6 +46,9 @@ export const scenes = {
     await open();
     await pressButton(t('explore.map'));
     await capture('map');
+    await page.mouse.move(150, page.viewportSize().height - 130);
+    await page.mouse.wheel(1000, 0);
+    await capture('map-swiped');
     await page.mouse.move(150, 300);
     await page.mouse.wheel(0, -500);
     await page.mouse.down();
