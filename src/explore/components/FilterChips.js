@@ -37,6 +37,8 @@ export function FilterChips({ filters, onChange }) {
         onPress={() => onChange({ favourableWeatherOnly: !filters.favourableWeatherOnly })}
       />
       <Chip
+        icon="fire"
+        iconColor={colors.dangerText}
         label={t('explore.filters.popular')}
         isSelected={isSortedByPopularity}
         onPress={toggleSort}
