@@ -2,10 +2,10 @@ import { memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../ui/theme.js';
-import { CategoryMarker } from './CategoryMarker.js';
 import { createClusterIndex, listMarkers } from './clusters.js';
 import { DiscMarker } from './DiscMarker.js';
 import { MapContext } from './MapContext.js';
+import { PlaceMarker } from './PlaceMarker.js';
 
 /**
  * The clustered markers of `places`. The selected place is never inside a cluster. Pressing a
@@ -30,7 +30,7 @@ export const PlaceClusters = memo(function PlaceClusters(props) {
     <>
       {listMarkers(index, viewport).map((marker) =>
         marker.place ? (
-          <CategoryMarker key={marker.key} place={marker.place} onPress={onPlacePress} />
+          <PlaceMarker key={marker.key} place={marker.place} onPress={onPlacePress} />
         ) : (
           <DiscMarker
             key={marker.key}
@@ -45,7 +45,7 @@ export const PlaceClusters = memo(function PlaceClusters(props) {
           />
         ),
       )}
-      {selectedPlace && <CategoryMarker isSelected place={selectedPlace} onPress={onPlacePress} />}
+      {selectedPlace && <PlaceMarker isSelected place={selectedPlace} onPress={onPlacePress} />}
     </>
   );
 });

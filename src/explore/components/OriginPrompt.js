@@ -22,7 +22,7 @@ export function OriginPrompt({ explore }) {
         illustration={<CoverFan />}
         title={t('explore.welcome.title')}
         message={t('explore.welcome.message')}
-        actionLabel={t('explore.useLocation')}
+        actionLabel={t('explore.allowLocation')}
         actionIcon="crosshairs-gps"
         onAction={choosePosition}
       >
@@ -47,7 +47,7 @@ export function OriginPrompt({ explore }) {
         >
           <Button
             variant="text"
-            label={t('explore.useLocation')}
+            label={t('explore.allowLocation')}
             isLoading={isLocating}
             onPress={choosePosition}
           />

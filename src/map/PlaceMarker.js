@@ -8,7 +8,7 @@ import { LabelMarker } from './LabelMarker.js';
 import { PinMarker } from './PinMarker.js';
 
 /** A place in its category's colour: a disc, or a named pin when selected. */
-export const CategoryMarker = memo(function CategoryMarker({ place, isSelected, onPress }) {
+export const PlaceMarker = memo(function PlaceMarker({ place, isSelected, onPress }) {
   const name = getLocalizedName(place, useFormatters().language);
   const handlePress = onPress && (() => onPress(place));
   const markerProps = {
