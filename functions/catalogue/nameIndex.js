@@ -11,6 +11,8 @@ import { listValues } from './indexReader.js';
 const PROMINENT_TIER = '0';
 const REGULAR_TIER = '1';
 const MAX_KEY_LETTERS = 24;
+/** A typo after this many letters leaves a prefix that is selective enough. */
+const MAX_CORRECTED_LETTERS = 12;
 const MAX_INDEXED_WORDS = 12;
 const MAX_LOOKUP_TERMS = 2;
 const MAX_VALUES_PER_PREFIX = 400;
@@ -46,7 +48,7 @@ function listExactPrefixes(query) {
 /** A wrong first letter is corrected only in the prominent tier, which spans few cells. */
 function listCorrectedPrefixes(word) {
   if (word.length < MIN_TYPO_WORD_LENGTH) return [];
-  const corrections = listTypoCorrections(word.slice(0, MAX_KEY_LETTERS));
+  const corrections = listTypoCorrections(word.slice(0, MAX_CORRECTED_LETTERS));
   const regularCorrections = corrections.filter(
     (correction) => correction[0] === word[0] || correction[0] === word[1],
   );
