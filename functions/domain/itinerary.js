@@ -1,7 +1,7 @@
 import { isOutdoorCategory } from './categories.js';
 import { computeDistanceKm } from './geo.js';
 import { groupStops } from './planner/groupStops.js';
-import { getPopularity, isPlannable, isTrail, STOPS_PER_DAY } from './planner/score.js';
+import { getPopularity, isPlannable, isTrail } from './planner/score.js';
 import { selectStops } from './planner/selectStops.js';
 import { isHeavyRainExpected } from './weather.js';
 
@@ -13,6 +13,9 @@ export {
   STOPS_PER_DAY,
   sumStopScores,
 } from './planner/score.js';
+
+// Grouping compares every pair of stops and reserve places, so this bounds its time.
+const MAX_RESERVE_COUNT = 32;
 
 /** Sorts by falling popularity, then by distance and id, so that the input order has no effect. */
 function rankCandidates(candidates, destination) {
@@ -42,13 +45,13 @@ function distributeEvenly(places, days) {
   }
 }
 
-/** Lists up to `limit` unplanned places as popular as a planned one: they may tie with it. */
-function listReserve(ranked, planned, limit) {
+/** Lists unplanned places as popular as a planned one, which can replace it at the same score. */
+function listReserve(ranked, planned) {
   const plannedPlaces = new Set(planned);
   const popularities = new Set(planned.map(getPopularity));
   return ranked
     .filter((place) => !plannedPlaces.has(place) && popularities.has(getPopularity(place)))
-    .slice(0, limit);
+    .slice(0, MAX_RESERVE_COUNT);
 }
 
 /** Orders `places` by going to the nearest unvisited one each time, starting from `origin`. */
@@ -94,7 +97,7 @@ export function planItinerary({ destination, dates, candidates, forecastDays }) 
   distributeEvenly(wet, wetDays);
   distributeEvenly(indoor, days);
 
-  const reserve = listReserve(ranked, [...dry, ...wet, ...indoor], dates.length * STOPS_PER_DAY);
+  const reserve = listReserve(ranked, [...dry, ...wet, ...indoor]);
   return groupStops(days, reserve).map((places, dayIndex) => ({
     date: dates[dayIndex],
     placeIds: orderByNearestNeighbour(destination, places).map((place) => place.id),
