@@ -27,7 +27,7 @@ export function createMemoryTripServer() {
       value?.timestampMs === 'server' ? commitTime : (value?.timestampMs ?? value),
     ]);
     documents.set(path, {
-      ...(type === 'update' && documents.get(path)),
+      ...(['update', 'merge'].includes(type) && documents.get(path)),
       ...Object.fromEntries(fields),
     });
   }
@@ -47,6 +47,7 @@ export function createMemoryTripServer() {
   return {
     commit,
     listDocuments,
+    readItems: async () => listDocuments('checklistItems'),
     readTrips: async () => listDocuments('trips'),
     readStops: async (uid, tripId) =>
       listDocuments('tripStops').filter((stop) => stop.tripId === tripId),

@@ -1,5 +1,5 @@
 // Two devices run the real store, persistence and write queue against one in-memory server. Each
-// edits only its own places and its own trip field, so the last edit of every item must survive.
+// edits only its own places, checklist items and trip field, so the last edit of every item must survive.
 import { appendStop, removeStops, reorderDay, revertStopChanges } from '@embellie/domain/tripStops';
 import fc from 'fast-check';
 import { createMemoryStorage } from '../../../test/support/createMemoryStorage.js';
@@ -10,6 +10,8 @@ import {
   createTripFixture,
   listPlaceIdsByDay,
 } from '../../../test/support/tripFixtures.js';
+import { editItem, pullChecklist } from '../../checklists/store/checklistActions.js';
+import { selectStoredItems } from '../../checklists/store/checklistSlices.js';
 import { createRequestError } from '../../services/requestErrors.js';
 import { connectivityChanged } from '../../store/connectivitySlice.js';
 import { startWriteQueue } from '../../store/startWriteQueue.js';
@@ -19,6 +21,7 @@ import { addTrip, editTrip, removeTrip } from './tripActions.js';
 import { selectTrips } from './tripsSlice.js';
 
 const SEQUENCE_COUNT = 500;
+const CHECKLIST_ID = 'place_beach';
 const MAX_RETRY_DELAY_MS = 60_000;
 
 const flushPromises = () => new Promise(setImmediate);
@@ -105,6 +108,13 @@ const COMMANDS = {
     edit((trip) => revertStopChanges(trip, changes));
   }),
   reorderFirstDay: withTrip(({ edit }) => edit((trip) => reorderDay(trip, 0, 0, 1))),
+  editChecklistItem({ device, checklistModel, value }) {
+    const item = { itemId: `${device.name}${value % 3}`, source: 'custom', label: 'Kite' };
+    const changes = { [value < 6 ? 'checked' : 'isDeleted']: value % 2 === 0 };
+    device.store.dispatch(editItem(CHECKLIST_ID, item, changes));
+    const { itemId, ...fields } = item;
+    checklistModel[itemId] = { ...checklistModel[itemId], ...fields, ...changes };
+  },
 
   acknowledge: (context) => settleRequest(context, { isReceived: true, isAcknowledged: true }),
   loseAcknowledgement: (context) => settleRequest(context, { isReceived: true }),
@@ -117,6 +127,8 @@ const COMMANDS = {
   restart: ({ device }) => startDevice(device),
 
   pull: ({ device, server }) => device.store.dispatch(pullTrips(server)),
+  pullChecklist: ({ device, server }) =>
+    device.store.dispatch(pullChecklist(CHECKLIST_ID, server.readItems)),
   /** Reads the server now; the response arrives at `finishPull`, after any commands in between. */
   startPull({ device, server }) {
     const stops = server.listDocuments('tripStops');
@@ -148,6 +160,8 @@ function summariseTrips(device) {
   return new Map(summaries);
 }
 
+const getChecklist = (device) => selectStoredItems(device.store.getState(), CHECKLIST_ID);
+
 function listProgrammes(device) {
   return selectTrips(device.store.getState()).map(listPlaceIdsByDay);
 }
@@ -155,10 +169,17 @@ function listProgrammes(device) {
 async function runSequence(steps) {
   const server = createMemoryTripServer();
   const model = new Map();
+  const checklistModel = {};
   const devices = ['a', 'b'].map((name) => ({ name, storage: createMemoryStorage() }));
 
   async function runStep({ command, deviceIndex, ...parameters }) {
-    await COMMANDS[command]({ server, model, device: devices[deviceIndex], ...parameters });
+    await COMMANDS[command]({
+      server,
+      model,
+      checklistModel,
+      device: devices[deviceIndex],
+      ...parameters,
+    });
     await flushPromises();
   }
   async function runOnBothDevices(...commands) {
@@ -170,9 +191,9 @@ async function runSequence(steps) {
 
   await runOnBothDevices('restart', 'addTrip', 'sendAll', 'pull');
   for (const step of steps) await runStep(step);
-  await runOnBothDevices('sendAll', 'pull', 'restart');
+  await runOnBothDevices('sendAll', 'pull', 'pullChecklist', 'restart');
   devices.forEach((device) => device.stopQueue());
-  return { server, model, devices };
+  return { server, model, checklistModel, devices };
 }
 
 beforeAll(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
@@ -188,10 +209,11 @@ test('edits, disconnections, restarts and lost acknowledgements lose and duplica
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 80, size: 'max' });
 
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const { server, model, devices } = await runSequence(steps);
+    const { server, model, checklistModel, devices } = await runSequence(steps);
     const expectedStops = [...model.values()].flatMap((trip) => Object.keys(trip.dayByPlaceId));
 
     expect(devices.map(summariseTrips)).toEqual([model, model]);
+    expect(devices.map(getChecklist)).toEqual([checklistModel, checklistModel]);
     expect(listProgrammes(devices[0])).toEqual(listProgrammes(devices[1]));
     expect(server.listDocuments('tripStops')).toHaveLength(expectedStops.length);
   });
