@@ -13,3 +13,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // The first call to a function starts its emulator worker, which takes seconds on a slow machine.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Responses from the real emulators update the screens at any time, which `act` cannot wrap.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
