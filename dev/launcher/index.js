@@ -14,7 +14,7 @@ import { getDevPreviewUrl, startPhoneBundler, startPreviewBundler } from '../pre
 import { assertPortsFree } from '../processes/prerequisites.js';
 import { runCommand, waitUntilStopped } from '../processes/runCommand.js';
 import { LOOPBACK_HOST } from '../project.js';
-import { DEMO_LOGIN } from './demoLogin.js';
+import { DEMO_LOGIN, MODERATOR_LOGIN } from './demoLogin.js';
 import { startJobs } from './jobs.js';
 import { seedBackend } from './seedBackend.js';
 import { warmFunctions } from './warmFunctions.js';
@@ -72,6 +72,7 @@ function printSummary({ hasPreview, hasPhone, isLan }) {
     hasPhone && `  Phone bundler    ${phoneUrls.join(' or ')}`,
     `  Functions        ${getFunctionsUrl()}`,
     `  Demo login       ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`,
+    `  Moderator login  ${MODERATOR_LOGIN.email} / ${MODERATOR_LOGIN.password}`,
     `  Data and logs    ${getWorkingDirectory('dev')}`,
     `Press Ctrl-C (process ${process.pid}) to save the data and stop.\n`,
   ];

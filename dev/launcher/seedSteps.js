@@ -1,4 +1,5 @@
 import { createUser } from '../backend/users.js';
+import { seedCommunity } from '../community/seedCommunity.js';
 import { prepareDemoFiles } from '../demo/index.js';
 import { DEMO_LOGIN } from './demoLogin.js';
 
@@ -14,4 +15,5 @@ export const SEED_STEPS = [
       runImporter(await prepareDemoFiles(outputDirectory)),
   },
   { name: 'demo login', seed: () => createUser(DEMO_LOGIN) },
+  { name: 'demo community', seed: seedCommunity },
 ];
