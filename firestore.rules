@@ -173,7 +173,7 @@ service cloud.firestore {
       }
 
       allow read, delete: if ownsStoredDocument();
-      allow create: if isValidItem(request.resource.data);
+      allow create: if isOpenAccount() && isValidItem(request.resource.data);
       allow update: if ownsStoredDocument() && isValidItem(request.resource.data);
     }
 
