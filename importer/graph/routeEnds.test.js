@@ -88,7 +88,7 @@ describe('islands', () => {
   function buildIsland() {
     return buildAsciiMap({
       map: `
-        A-----------------------------------------------------------B
+        A${'-'.repeat(200)}B
         .
         . X-3-Y
       `,

@@ -3,7 +3,7 @@ import { getEdge, listEdgeArcs } from './arcs.js';
 import { RouteError } from './errors.js';
 import { searchHierarchy } from './hierarchy.js';
 import { createSections, getFirstCoordinate, getLastCoordinate, sumDistanceM } from './sections.js';
-import { MAX_SNAP_DISTANCE_M, snapPosition } from './snapping.js';
+import { MAX_SNAP_DISTANCE_M, isSharedIsland, snapPosition } from './snapping.js';
 import {
   CAR_MODE,
   computeTravelTimeS,
@@ -35,8 +35,9 @@ function snapDestination(graph, position, mode) {
 async function findSections(graph, start, end, options) {
   const searchBetween = (origins, destinations) =>
     searchHierarchy(graph, { origins, destinations, ...options });
-  const mayShareIsland = start.isOnIsland && end.isOnIsland;
-  const islandPath = mayShareIsland ? await searchBetween(start.nearest, end.nearest) : null;
+  const islandPath = isSharedIsland(start, end)
+    ? await searchBetween(start.nearest, end.nearest)
+    : null;
   const path = islandPath ?? (await searchBetween(start.connected, end.connected));
   return path && createSections(path, options.mode);
 }

@@ -17,7 +17,7 @@ const ON_EDGE_DISTANCE_M = 25;
 
 /** A part of the network below both limits is an island, such as a gated car park. */
 const MAX_ISLAND_NODE_COUNT = 300;
-const MAX_ISLAND_RADIUS_M = 4000;
+const MAX_ISLAND_RADIUS_M = 15_000;
 
 function isUsableSnap({ cell, edge, distanceM }) {
   return distanceM <= ON_EDGE_DISTANCE_M || !(cell.edgeFlags[edge] & NO_STOPPING_FLAGS);
@@ -45,25 +45,22 @@ async function listSnaps(graph, position, mode, radiusM) {
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
-/** Returns an asynchronous test of whether a snap is on the main network rather than an island. */
-function createConnectivityTest(graph, direction) {
-  const islandNodes = new NodeSet();
-  return async function isConnected(snap) {
-    const startNodes = listAdjacentNodes(snap, direction);
-    if (startNodes.every(({ cell, node }) => islandNodes.has(cell, node))) return false;
-    const islandBounds = computeCircleBounds(snap.coordinate, MAX_ISLAND_RADIUS_M / 1000);
-    const visitedNodes = [];
-    const exceedsIsland = await traverseNodes(graph, startNodes, direction, (cell, node) => {
-      visitedNodes.push({ cell, node });
-      return (
-        visitedNodes.length > MAX_ISLAND_NODE_COUNT ||
-        !isInBounds(getNodeCoordinate(cell, node), islandBounds)
-      );
-    });
-    if (exceedsIsland) return true;
-    for (const { cell, node } of visitedNodes) islandNodes.add(cell, node);
-    return false;
-  };
+/** Returns whether `snap` is on the main network. If not, adds its island to `islandNodes`. */
+async function checkConnectivity(graph, snap, direction, islandNodes) {
+  const startNodes = listAdjacentNodes(snap, direction);
+  if (startNodes.every(({ cell, node }) => islandNodes.has(cell, node))) return false;
+  const islandBounds = computeCircleBounds(snap.coordinate, MAX_ISLAND_RADIUS_M / 1000);
+  const visitedNodes = [];
+  const exceedsIsland = await traverseNodes(graph, startNodes, direction, (cell, node) => {
+    visitedNodes.push({ cell, node });
+    return (
+      visitedNodes.length > MAX_ISLAND_NODE_COUNT ||
+      !isInBounds(getNodeCoordinate(cell, node), islandBounds)
+    );
+  });
+  if (exceedsIsland) return true;
+  for (const { cell, node } of visitedNodes) islandNodes.add(cell, node);
+  return false;
 }
 
 function listTiedSnaps(snaps, { distanceM }) {
@@ -74,21 +71,33 @@ function listTiedSnaps(snaps, { distanceM }) {
  * Snaps `position` to the network.
  *
  * @param direction `{ mode, isInbound }`; `isInbound` is true for a destination.
- * @returns `{ nearest, connected, isOnIsland }`, or null if no edge is in range. `nearest` and
+ * @returns `{ nearest, connected, islandNodes }`, or null if no edge is in range. `nearest` and
  *   `connected` are lists of equally near snaps; `connected` skips islands where it can.
  */
 export async function snapPosition(graph, position, direction) {
-  const isConnected = createConnectivityTest(graph, direction);
+  const islandNodes = new NodeSet();
   let nearest = null;
   for (const radiusM of SEARCH_RADII_M) {
     const snaps = await listSnaps(graph, position, direction.mode, radiusM);
     for (const snap of snaps) {
       nearest ??= listTiedSnaps(snaps, snap);
-      if (await isConnected(snap)) {
-        const isOnIsland = snap.distanceM > nearest[0].distanceM + TIE_DISTANCE_M;
-        return { nearest, connected: listTiedSnaps(snaps, snap), isOnIsland };
+      if (await checkConnectivity(graph, snap, direction, islandNodes)) {
+        return { nearest, connected: listTiedSnaps(snaps, snap), islandNodes };
       }
     }
   }
-  return nearest && { nearest, connected: nearest, isOnIsland: true };
+  return nearest && { nearest, connected: nearest, islandNodes };
+}
+
+function touchesNodes(snaps, nodes) {
+  return snaps.some(({ cell, edge }) =>
+    listEdgeArcs(edge).some((arc) => nodes.has(cell, cell.arcHeads[arc])),
+  );
+}
+
+/** Returns whether one result of `snapPosition` lies on an island that the other one met. */
+export function isSharedIsland(start, end) {
+  return (
+    touchesNodes(end.nearest, start.islandNodes) || touchesNodes(start.nearest, end.islandNodes)
+  );
 }
