@@ -4,6 +4,8 @@ import { roundTo } from './track.js';
 import { removeOutliers } from './trackOutliers.js';
 
 export const MAX_GPX_BYTES = 30_000_000;
+// Each segment is stored and drawn on its own.
+const MAX_SEGMENT_COUNT = 1000;
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 // Receivers write values such as -32768 or 9999 when they have no altitude.
@@ -79,6 +81,12 @@ function parsePoint(element, index) {
 }
 
 function parseSegments(pointElementLists) {
+  if (pointElementLists.length > MAX_SEGMENT_COUNT) {
+    throw new GpxError(
+      'tooLarge',
+      `The file has ${pointElementLists.length} segments; the limit is ${MAX_SEGMENT_COUNT}.`,
+    );
+  }
   return (
     pointElementLists
       // A receiver without a fix reports 0, 0.

@@ -87,6 +87,7 @@ describe('parseGpx', () => {
     ],
     ['no points', '<gpx version="1.1"/>', /no track or route/],
     ['another XML format', '<kml><Document/></kml>', /not GPX/],
+    ['too many segments', `<gpx><trk>${'<trkseg/>'.repeat(1001)}</trk></gpx>`, /1001 segments/],
     ['no content', '', /is empty/],
     ['its end cut off', createTrackXml('Tour').slice(0, -20), /truncated/],
     [

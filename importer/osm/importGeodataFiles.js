@@ -63,7 +63,7 @@ export async function importGeodataFiles(paths, context) {
 
   const activeDataset = await readActiveDataset(database);
   if (extractPaths.length > 0) {
-    assertExtractsKept({ activeDataset, extractPaths, runPaths, options });
+    await assertExtractsKept({ activeDataset, extractPaths, runPaths, options });
   }
   for (const path of elevationPaths) {
     parseHgtName(path);

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
+import { isInBounds } from '@embellie/domain/geo';
 import { ImportError } from '../ImportError.js';
-import { getExtractName } from './readPbfExtract.js';
+import { readPbfExtract } from './readPbfExtract.js';
 
 function quoteForShell(argument) {
   return /^[\w./-]+$/.test(argument) ? argument : `'${argument.replaceAll("'", "'\\''")}'`;
@@ -13,9 +14,21 @@ export function formatImportCommand(paths, { project, replace }) {
   return `npm run import -- ${commandArguments.map(quoteForShell).join(' ')}`;
 }
 
-function listDroppedExtracts(activeDataset, extractPaths) {
-  const names = extractPaths.map(getExtractName);
-  return (activeDataset?.extracts ?? []).filter(({ name }) => !names.includes(name));
+/** Two regions can share a file name such as `export.osm.pbf`, so the header's box must agree too. */
+function isNewerCopy(extract, { name, bounds: [west, south, east, north] }) {
+  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  return extract.name === name && (!extract.bounds || isInBounds(center, extract.bounds));
+}
+
+async function listDroppedExtracts(activeDataset, extractPaths) {
+  const extracts = [];
+  for (const path of extractPaths) {
+    extracts.push(await readPbfExtract(path));
+    extracts.at(-1).close();
+  }
+  return (activeDataset?.extracts ?? []).filter(
+    (activeExtract) => !extracts.some((extract) => isNewerCopy(extract, activeExtract)),
+  );
 }
 
 /**
@@ -23,8 +36,8 @@ function listDroppedExtracts(activeDataset, extractPaths) {
  *
  * @param runPaths every file of the run, for the commands that the refusal suggests.
  */
-export function assertExtractsKept({ activeDataset, extractPaths, runPaths, options }) {
-  const droppedExtracts = listDroppedExtracts(activeDataset, extractPaths);
+export async function assertExtractsKept({ activeDataset, extractPaths, runPaths, options }) {
+  const droppedExtracts = await listDroppedExtracts(activeDataset, extractPaths);
   if (options.replace || droppedExtracts.length === 0) return;
   const names = droppedExtracts.map(({ name }) => name).join(', ');
   const droppedPaths = droppedExtracts.map(({ path }) => path);

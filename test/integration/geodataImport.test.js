@@ -100,6 +100,14 @@ describe('extracts', () => {
     expect(await listExtractNames()).toEqual(['aravis']);
   });
 
+  it('refuses another region that has the file name of an active extract', async () => {
+    await runImport([await writeExtract('export')]);
+
+    const run = runImport([await writeExtract('export', { lon: 2.3, firstId: 100 })]);
+
+    await expect(run).rejects.toThrow('would remove the map and roads of: export');
+  });
+
   it("keeps a replaced extract's places", async () => {
     await runImport([await writeExtract('aravis')]);
 
