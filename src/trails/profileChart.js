@@ -16,6 +16,8 @@ const MAX_ELEVATION_TICK_COUNT = 4;
 const MIN_DISTANCE_TICK_SPACING = 44;
 // The label of the total distance takes the right end of the axis.
 const TOTAL_LABEL_WIDTH = 64;
+// An elevation label stands on the left end of its grid line.
+const ELEVATION_LABEL = { width: 46, height: 15 };
 
 /** Lists the multiples, within a range, of the smallest round step of at least `minStep`. */
 function listRoundValues(minValue, maxValue, minStep) {
@@ -40,11 +42,21 @@ function listStretches(sections, groupSize) {
   return stretches;
 }
 
+/** Leaves out the ticks whose label the curve would cross, unless that leaves fewer than two. */
+function selectLabelledTicks(ticks, curvePoints, toY) {
+  const leftYs = curvePoints.filter(([x]) => x <= ELEVATION_LABEL.width).map(([, y]) => y);
+  const clearTicks = ticks.filter(
+    (ele) => !leftYs.some((y) => y <= toY(ele) && y >= toY(ele) - ELEVATION_LABEL.height),
+  );
+  return clearTicks.length >= 2 ? clearTicks : ticks;
+}
+
 /**
  * Lays out a profile that has elevation in a box of `width` by `height` points.
  *
  * @returns the scales `toX(distanceM)` and `toY(ele)`; `areaPaths`, one per segment; `stretches`
- *   as `{ band, path, startX, endX }`; and the round `elevationTicks` and `distanceTicks` in metres.
+ *   as `{ band, path, startX, endX }`; and, in metres, the round `distanceTicks`, `elevationTicks`
+ *   and the `labelledElevations` among them.
  */
 export function layOutProfile(profile, { width, height }) {
   const { minEleM, maxEleM } = computeElevationRange(profile);
@@ -70,6 +82,12 @@ export function layOutProfile(profile, { width, height }) {
       points: listPoints(segment, stretch),
     })),
   );
+  const curvePoints = stretchLists.flat().flatMap(({ points }) => points);
+  const elevationTicks = listRoundValues(
+    minEleM,
+    minEleM + spanM,
+    spanM / MAX_ELEVATION_TICK_COUNT,
+  );
   const drawLine = line().digits(1);
   const drawArea = area().y0(height).digits(1);
 
@@ -85,7 +103,8 @@ export function layOutProfile(profile, { width, height }) {
       startX: points[0][0],
       endX: points.at(-1)[0],
     })),
-    elevationTicks: listRoundValues(minEleM, minEleM + spanM, spanM / MAX_ELEVATION_TICK_COUNT),
+    elevationTicks,
+    labelledElevations: selectLabelledTicks(elevationTicks, curvePoints, toY),
     distanceTicks: listRoundValues(
       0,
       (width - TOTAL_LABEL_WIDTH) * metresPerPoint,

@@ -40,6 +40,12 @@ describe('layOutProfile', () => {
     expect(chart.distanceTicks).toEqual([0, 2000, 4000, 6000, 8000]);
   });
 
+  it('leaves out the elevation label that the curve crosses', () => {
+    const chart = layOut(createNorthwardSegment([460, 1870], { stepM: 10_800 }));
+
+    expect(chart.labelledElevations).toEqual([1000, 1500]);
+  });
+
   it('bounds the number of stretches on a 300 km trail', () => {
     const elevations = Array.from({ length: 3000 }, (_, index) => 500 + ((index * index) % 90));
 

@@ -14,7 +14,7 @@ import { Legend } from './Legend.js';
 export function ElevationCard(profileProps) {
   const { t } = useTranslation();
   const { formatElevation, formatPercent, formatTrailKm } = useTrailFormatters();
-  const { profile, cursorM = null } = profileProps;
+  const { profile, cursorM = null, onCursorChange } = profileProps;
 
   if (!profile.hasElevation) {
     return (
@@ -45,11 +45,12 @@ export function ElevationCard(profileProps) {
         <Text role="heading" variant="card">
           {t('trails.profile.title')}
         </Text>
-        {cursorM === null ? (
+        {cursorM === null && onCursorChange && (
           <Text aria-hidden variant="secondary">
             {t('trails.profile.hint')}
           </Text>
-        ) : (
+        )}
+        {cursorM !== null && (
           <Text variant="label" color={colors.background} style={styles.readout}>
             {formatReadout(sampleProfile(profile, cursorM))}
           </Text>

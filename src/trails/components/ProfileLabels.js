@@ -19,7 +19,7 @@ export const ProfileLabels = memo(function ProfileLabels({ chart, distanceM }) {
 
   return (
     <View aria-hidden style={styles.overlay}>
-      {chart.elevationTicks.map((ele) =>
+      {chart.labelledElevations.map((ele) =>
         renderLabel(formatElevation(ele), [
           styles.elevation,
           { top: chart.toY(ele) - typography.caption.lineHeight },
