@@ -1,4 +1,5 @@
 import { computeDangerExpiry, isDangerActive } from '@embellie/domain/community/dangers';
+import { getCreationTime } from '../shared/documents.js';
 
 const MAX_REPORTS_PER_RUN = 500;
 
@@ -11,15 +12,16 @@ export function refreshDangerReport({ database, now }, reportId) {
   return database.runTransaction(async (transaction) => {
     const report = await transaction.get(database.collection('dangerReports').doc(reportId));
     const { docs: confirmations } = await transaction.get(query);
+    // The phone's clock can be ahead of the server's.
+    const createdAt =
+      report.exists && Math.min(getCreationTime(report), report.createTime.toMillis());
     // A client chooses the id, so it can reuse that of a report which it has deleted.
     const staleConfirmations = confirmations.filter(
-      ({ createTime }) => !report.exists || createTime < report.createTime,
+      (confirmation) => !report.exists || getCreationTime(confirmation) < createdAt,
     );
     staleConfirmations.forEach(({ ref }) => transaction.delete(ref));
     if (report.get('status') !== 'open') return;
 
-    // The phone's clock can be ahead of the server's.
-    const createdAt = Math.min(report.get('createdAt').toMillis(), report.createTime.toMillis());
     const confirmCount = confirmations.length - staleConfirmations.length;
     const expiresAt = computeDangerExpiry({ createdAt, confirmCount });
     transaction.update(report.ref, {

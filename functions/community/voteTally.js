@@ -1,7 +1,7 @@
 import { getTargetPath } from '@embellie/domain/community/moderation';
 import { getRevision, tallyVotes } from '@embellie/domain/community/votes';
 import { getPhotoReference, getPhotoStatusFields } from '../photos/photoStore.js';
-import { deleteDocuments, hasChanges, whereEqual } from '../shared/documents.js';
+import { deleteDocuments, getCreationTime, hasChanges, whereEqual } from '../shared/documents.js';
 import { getChallengeReference } from './challenges.js';
 
 // A recount that loses a lock to another is likely to find nothing left to change.
@@ -16,7 +16,7 @@ function isCurrentVote(vote, item) {
   return (
     item.exists &&
     getRevision(vote.data()) === getRevision(item.data()) &&
-    vote.createTime >= item.createTime
+    getCreationTime(vote) >= getCreationTime(item)
   );
 }
 
@@ -40,7 +40,7 @@ export function recountVotes({ database, now }, target) {
 
     const values = votes
       .filter((vote) => isCurrentVote(vote, item))
-      .sort((first, second) => first.createTime.toMillis() - second.createTime.toMillis())
+      .sort((first, second) => getCreationTime(first) - getCreationTime(second))
       .map((vote) => vote.get('value'));
     const { status, ...changes } = tallyVotes(values);
     if (item.get('status') === 'pending' && status !== 'pending') {

@@ -34,3 +34,8 @@ export function updateDocuments(query, changes) {
 export function deleteDocuments(query) {
   return rewriteDocuments(query, (transaction, { ref }) => transaction.delete(ref));
 }
+
+/** In epoch milliseconds. The field takes precedence, because a restore resets `createTime`. */
+export function getCreationTime(snapshot) {
+  return (snapshot.get('createdAt') ?? snapshot.createTime).toMillis();
+}
