@@ -3,10 +3,15 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '../../src/App.js';
 import { locale } from '../../src/platform/locale.js';
+import { speech } from '../../src/platform/speech.js';
 import { BUNDLED_PORTS, createEmulatorServices } from '../createEmulatorServices.js';
 import { createSimulatedLocation } from '../standIns/createSimulatedLocation.js';
 import { createSimulatedNotifications } from '../standIns/createSimulatedNotifications.js';
+import { createSimulatedOutputs } from '../standIns/createSimulatedOutputs.js';
 import { createMapStandIn } from './map/index.js';
+import { createTravelSimulator } from './simulator/createTravelSimulator.js';
+import { observeGuidanceLines } from './simulator/observeGuidanceLines.js';
+import { SimulatorControls } from './simulator/SimulatorControls.js';
 import { connectivity } from './standIns/connectivity.js';
 import { linking } from './standIns/linking.js';
 import { previewOptions } from './standIns/previewOptions.js';
@@ -20,6 +25,7 @@ const emulatorServices = createEmulatorServices({
 
 const services = {
   ...emulatorServices,
+  ...createSimulatedOutputs(),
   clock: { now: () => Date.now() },
   connectivity,
   ids: { createUuid: () => crypto.randomUUID() },
@@ -32,10 +38,19 @@ const services = {
   map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl }),
   notifications: createSimulatedNotifications(),
   sharing,
+  speech,
   storage: AsyncStorage,
 };
+
+const simulator = createTravelSimulator(services.location);
+services.map = observeGuidanceLines(services.map, simulator);
 
 // Lets the console and the screenshot scenes drive the stand-ins.
 window.embellieServices = services;
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <SimulatorControls simulator={simulator} />
+  </>
+));

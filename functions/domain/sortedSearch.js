@@ -9,3 +9,12 @@ export function findFloorIndex(values, target) {
   }
   return low - 1;
 }
+
+/** Interpolates linearly in the ascending `distances`, holding the end values beyond them. */
+export function interpolateAt(distances, getValue, distanceM) {
+  const index = findFloorIndex(distances, distanceM);
+  if (index < 0) return getValue(0);
+  if (index === distances.length - 1) return getValue(index);
+  const fraction = (distanceM - distances[index]) / (distances[index + 1] - distances[index]);
+  return getValue(index) + (getValue(index + 1) - getValue(index)) * fraction;
+}

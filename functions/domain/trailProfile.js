@@ -1,4 +1,4 @@
-import { findFloorIndex } from './sortedSearch.js';
+import { findFloorIndex, interpolateAt } from './sortedSearch.js';
 import { listCumulativeDistances } from './track.js';
 
 export const SLOPE_SECTION_M = 100;
@@ -7,15 +7,6 @@ export const SLOPE_BAND_LIMITS_PCT = [8, 15, 25];
 
 export function getSlopeBand(slopePct) {
   return findFloorIndex(SLOPE_BAND_LIMITS_PCT, Math.abs(slopePct)) + 1;
-}
-
-/** Interpolates linearly in the ascending `distances`, holding the end values beyond them. */
-function interpolateAt(distances, getValue, distanceM) {
-  const index = findFloorIndex(distances, distanceM);
-  if (index < 0) return getValue(0);
-  if (index === distances.length - 1) return getValue(index);
-  const fraction = (distanceM - distances[index]) / (distances[index + 1] - distances[index]);
-  return getValue(index) + (getValue(index + 1) - getValue(index)) * fraction;
 }
 
 /** Returns one elevation per point, interpolating the missing ones, or null if all are missing. */

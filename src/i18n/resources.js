@@ -5,6 +5,7 @@ import categoriesEn from './en/categories.json';
 import checklistsEn from './en/checklists.json';
 import climateEn from './en/climate.json';
 import commonEn from './en/common.json';
+import directionsEn from './en/directions.json';
 import exploreEn from './en/explore.json';
 import mapEn from './en/map.json';
 import placesEn from './en/places.json';
@@ -19,6 +20,7 @@ import categoriesFr from './fr/categories.json';
 import checklistsFr from './fr/checklists.json';
 import climateFr from './fr/climate.json';
 import commonFr from './fr/common.json';
+import directionsFr from './fr/directions.json';
 import exploreFr from './fr/explore.json';
 import mapFr from './fr/map.json';
 import placesFr from './fr/places.json';
@@ -35,6 +37,7 @@ const FEATURES = {
   checklists: { en: checklistsEn, fr: checklistsFr },
   climate: { en: climateEn, fr: climateFr },
   common: { en: commonEn, fr: commonFr },
+  directions: { en: directionsEn, fr: directionsFr },
   explore: { en: exploreEn, fr: exploreFr },
   map: { en: mapEn, fr: mapFr },
   places: { en: placesEn, fr: placesFr },

@@ -29,12 +29,14 @@ function useAutomaticFit(camera, coordinates, isReady) {
  * @param ref receives `fitBounds`, `fitCoordinates` and `moveCamera`.
  * @param fitCoordinates a memoised array that the map keeps in view; else `initialBounds` applies.
  * @param isOutdoor shows our tiles whatever the user's preference.
+ * @param isRotatable is required for a camera `heading`, which Apple Maps otherwise ignores.
  * @param onViewportChange receives `{ center, bounds, zoom }` when the camera stops.
  * @param onPan is called while the user drags the map.
  * @param onPress receives the pressed coordinate.
  */
 export function MapCanvas({ ref, initialBounds, fitCoordinates, mapPadding, children, ...props }) {
-  const { isInteractive = true, isOutdoor, onReady, onViewportChange, onPan, onPress } = props;
+  const { isInteractive = true, isOutdoor, isRotatable } = props;
+  const { onReady, onViewportChange, onPan, onPress } = props;
   const { MapView, UrlTile } = useServices().map;
   const mapRef = useRef(null);
   const [initialRegion] = useState(() =>
@@ -74,7 +76,7 @@ export function MapCanvas({ ref, initialBounds, fitCoordinates, mapPadding, chil
   return (
     <MapView
       ref={mapRef}
-      {...getBaseMapProps({ hasTileLayer: tileProps !== null, isInteractive })}
+      {...getBaseMapProps({ hasTileLayer: tileProps !== null, isInteractive, isRotatable })}
       initialRegion={initialRegion}
       mapPadding={isReady ? mapPadding : undefined}
       onMapReady={() => setIsMapLoaded(true)}

@@ -20,7 +20,7 @@ const MUTED_STYLE = [
 ];
 
 /** Returns the MapView props of a light, muted map without the platform's own controls. */
-export function getBaseMapProps({ hasTileLayer, isInteractive }) {
+export function getBaseMapProps({ hasTileLayer, isInteractive, isRotatable = false }) {
   const androidMapType = hasTileLayer ? 'none' : 'standard';
 
   return {
@@ -32,7 +32,7 @@ export function getBaseMapProps({ hasTileLayer, isInteractive }) {
     toolbarEnabled: false,
     moveOnMarkerPress: false,
     pitchEnabled: false,
-    rotateEnabled: false,
+    rotateEnabled: isRotatable,
     scrollEnabled: isInteractive,
     zoomEnabled: isInteractive,
   };

@@ -4,6 +4,8 @@ import { ProfileScreen } from '../account/screens/ProfileScreen.js';
 import { SignInScreen } from '../account/screens/SignInScreen.js';
 import { PlaceChecklistScreen } from '../checklists/screens/PlaceChecklistScreen.js';
 import { TripChecklistScreen } from '../checklists/screens/TripChecklistScreen.js';
+import { DirectionsScreen } from '../directions/screens/DirectionsScreen.js';
+import { FollowTrailScreen } from '../directions/screens/FollowTrailScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
 import { WeekendScreen } from '../explore/screens/WeekendScreen.js';
 import { PlaceDetailScreen } from '../places/screens/PlaceDetailScreen.js';
@@ -29,7 +31,9 @@ export const TABS = [
 /** The screens that every tab's stack can push, by route name. */
 export const STACK_SCREENS = {
   About: AboutScreen,
+  Directions: DirectionsScreen,
   EditTrip: EditTripScreen,
+  FollowTrail: FollowTrailScreen,
   NewTrip: NewTripScreen,
   PasswordReset: PasswordResetScreen,
   PlaceChecklist: PlaceChecklistScreen,

@@ -1,4 +1,5 @@
 import { checklistsSlice, guestChecklistsSlice } from '../checklists/store/checklistSlices.js';
+import { guidanceSlice } from '../directions/guidanceSlice.js';
 import { exploreSlice } from '../explore/exploreSlice.js';
 import { mapSlice } from '../map/mapSlice.js';
 import { remindersSlice } from '../reminders/remindersSlice.js';
@@ -20,6 +21,7 @@ export const DEVICE_SLICES = [
   exploreSlice,
   guestChecklistsSlice,
   remindersSlice,
+  guidanceSlice,
 ];
 
 /** Persisted under the uid, and replaced when the account changes. */

@@ -5,6 +5,7 @@ import { terminate } from 'firebase/firestore';
 import { createEmulatorServices } from '../../dev/createEmulatorServices.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { createSimulatedNotifications } from '../../dev/standIns/createSimulatedNotifications.js';
+import { createSimulatedOutputs } from '../../dev/standIns/createSimulatedOutputs.js';
 import { createFakeConnectivity } from './createFakeConnectivity.js';
 import { createFakeLinking } from './createFakeLinking.js';
 import { createFakeMap } from './createFakeMap.js';
@@ -31,6 +32,7 @@ export function createTestServices(overrides = {}) {
 
   return {
     ...emulatorServices,
+    ...createSimulatedOutputs(),
     clock: { now: () => Date.now() },
     connectivity: createFakeConnectivity(),
     ids: { createUuid: randomUUID },

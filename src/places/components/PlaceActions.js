@@ -1,3 +1,4 @@
+import { DirectionsButton } from '../../directions/components/DirectionsButton.js';
 import { AddToTripButton } from '../../trips/components/addToTrip/AddToTripButton.js';
 import { Footer } from '../../ui/Footer.js';
 
@@ -5,6 +6,7 @@ import { Footer } from '../../ui/Footer.js';
 export function PlaceActions({ place }) {
   return (
     <Footer>
+      <DirectionsButton place={place} variant="secondary" />
       <AddToTripButton place={place} />
     </Footer>
   );

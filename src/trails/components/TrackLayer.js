@@ -6,13 +6,13 @@ import { MapLine } from '../../map/MapLine.js';
 import { categoryStyles, colors } from '../../ui/theme.js';
 
 /** A track on a map: one line per segment, its start and, unless it is a loop, its finish. */
-export const TrackLayer = memo(function TrackLayer({ segments, isLoop }) {
+export const TrackLayer = memo(function TrackLayer({ segments, isLoop, lineWidth }) {
   const { t } = useTranslation();
 
   return (
     <>
       {segments.map((points, index) => (
-        <MapLine key={index} coordinates={points} />
+        <MapLine key={index} coordinates={points} width={lineWidth} />
       ))}
       {!isLoop && (
         <DiscMarker

@@ -3,10 +3,12 @@ import { sampleProfile } from '@embellie/domain/trailProfile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DirectionsButton } from '../../directions/components/DirectionsButton.js';
+import { FollowTrailButton } from '../../directions/components/FollowTrailButton.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { Card } from '../../ui/Card.js';
+import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
@@ -27,7 +29,6 @@ const LONG_NAME_LENGTH = 40;
 export function TrailPage({ place, trail, segments, profile, onBack }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const paddingBottom = spacing.page + useSafeAreaInsets().bottom;
   const [cursorM, setCursorM] = useState(null);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   useBackHandler(isMapExpanded, () => setIsMapExpanded(false));
@@ -49,11 +50,11 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
         {cursorM !== null && <CursorMarker coordinate={sampleProfile(profile, cursorM)} />}
       </TrailMap>
       {isMapExpanded ? (
-        <View style={[styles.panel, styles.compactPanel, { paddingBottom }]}>{elevationCard}</View>
+        <View style={[styles.panel, styles.compactPanel]}>{elevationCard}</View>
       ) : (
         <ScrollView
           style={[layout.fill, styles.panel]}
-          contentContainerStyle={[layout.page, styles.content, { paddingBottom }]}
+          contentContainerStyle={[layout.page, styles.content]}
         >
           <View style={layout.row}>
             <Text
@@ -70,6 +71,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
             <TrailFigures trail={trail} />
           </Card>
           {elevationCard}
+          <FollowTrailButton place={place} />
           <SurfaceBar shares={trail.surfaceShares} />
           {/* The duration of a partial trail is too short to plan a start time on. */}
           {!trail.isPartial && (
@@ -78,6 +80,9 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
           <ExportGpxButton name={name} segments={segments} source={trail.source} />
         </ScrollView>
       )}
+      <Footer>
+        <DirectionsButton place={place} />
+      </Footer>
     </View>
   );
 }

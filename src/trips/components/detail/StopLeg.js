@@ -1,22 +1,21 @@
 import { computeDistanceM } from '@embellie/domain/geo';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../../i18n/useFormatters.js';
-import { IconText } from '../../../ui/IconText.js';
-import { spacing } from '../../../ui/theme.js';
+import { DirectionsLink } from '../../../directions/components/DirectionsLink.js';
+import { TRAVEL_MODE_ICONS } from '../../../directions/components/TravelModeTile.js';
+import { useLegRoute } from '../../../directions/hooks/useLegRoute.js';
+import { useTravelFormatters } from '../../../directions/hooks/useTravelFormatters.js';
 
-/** The way from one stop to the next. */
+/** The travel time and distance from one stop to the next, or the straight line without a route. */
 export function StopLeg({ from, to }) {
   const { t } = useTranslation();
-  const { formatLength } = useFormatters();
+  const { formatLength, formatTravelTime } = useTravelFormatters();
+  const route = useLegRoute(from, to);
 
-  return (
-    <IconText icon="map-marker-distance" style={styles.leg}>
-      {t('trips.stop.straightLine', { distance: formatLength(computeDistanceM(from, to)) })}
-    </IconText>
-  );
+  if (!route) {
+    const distance = formatLength(computeDistanceM(from, to));
+    const text = t('trips.stop.straightLine', { distance });
+    return <DirectionsLink place={to} icon="map-marker-distance" text={text} />;
+  }
+  const text = `${formatTravelTime(route.durationS)}, ${formatLength(route.distanceM)}`;
+  return <DirectionsLink place={to} icon={TRAVEL_MODE_ICONS[route.travelMode]} text={text} />;
 }
-
-const styles = StyleSheet.create({
-  leg: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-});

@@ -16,6 +16,7 @@ import { useTripForecast } from '../../hooks/useTripForecast.js';
 import { DayTabs } from '../DayTabs.js';
 import { TripLayer } from '../map/TripLayer.js';
 import { EmptyDay } from './EmptyDay.js';
+import { FirstStopLeg } from './FirstStopLeg.js';
 import { MoveStopSheet } from './MoveStopSheet.js';
 import { NearbySuggestions } from './NearbySuggestions.js';
 import { RearrangementOffer } from './RearrangementOffer.js';
@@ -54,6 +55,7 @@ export function TripProgramme({ trip }) {
       <ForecastStatus forecast={forecast} />
       <TypicalDayWeather trip={trip} dayIndex={dayIndex} />
       <RearrangementOffer trip={trip} forecastDays={forecast.days} />
+      {places.length > 0 && <FirstStopLeg place={places[0]} />}
     </View>
   );
 

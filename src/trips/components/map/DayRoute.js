@@ -1,9 +1,11 @@
-import { MapLine } from '../../../map/MapLine.js';
 import { getDayColor } from '../../../ui/theme.js';
+import { LegLine } from './LegLine.js';
 
 /** Joins a day's `places` in order. */
 export function DayRoute({ places, dayIndex }) {
-  if (places.length < 2) return null;
+  const color = getDayColor(dayIndex).fill;
 
-  return <MapLine coordinates={places} color={getDayColor(dayIndex).fill} width={3} isDashed />;
+  return places
+    .slice(1)
+    .map((to, index) => <LegLine key={to.id} from={places[index]} to={to} color={color} />);
 }

@@ -1,0 +1,52 @@
+import { getLocalizedName } from '@embellie/domain/languages';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { Button } from '../../ui/Button.js';
+import { Text } from '../../ui/Text.js';
+import { colors, spacing } from '../../ui/theme.js';
+import { BottomPanel } from './BottomPanel.js';
+import { DestinationRow } from './DestinationRow.js';
+
+/** The bottom bar of a journey or a trail: what remains, End, and `children` for the progress. */
+export function GuidanceBar({ destination, headline, detail, onEnd, children }) {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  const endButton = (
+    <Button
+      variant="danger"
+      label={t('directions.end')}
+      onPress={() => onEnd()}
+      style={styles.end}
+    />
+  );
+
+  return (
+    <BottomPanel>
+      <DestinationRow place={destination} action={endButton}>
+        <View accessible style={styles.figures}>
+          <Text variant="screen">{headline}</Text>
+          <Text color={colors.muted} style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {getLocalizedName(destination, language)}
+        </Text>
+      </DestinationRow>
+      {children}
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  detail: { fontSize: 14 },
+  end: { minWidth: 72 },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../ui/Card.js';
+import { IconText } from '../../ui/IconText.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radii, spacing } from '../../ui/theme.js';
+import { useTravelFormatters } from '../hooks/useTravelFormatters.js';
+
+export const TRAVEL_MODE_ICONS = { car: 'car', foot: 'walk' };
+
+/** A travel mode with the time and distance of its `result` from `useRoute`. */
+export function TravelModeTile({ travelMode, result: { route, error }, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { formatLength, formatTravelTime } = useTravelFormatters();
+  const label = t(`directions.modes.${travelMode}`);
+  const isTooFar = error?.details?.reason === 'tooFarToWalk';
+  const failure = isTooFar ? t('directions.tooFar') : t('directions.noRoute');
+  const status = error ? failure : t('directions.calculating');
+
+  return (
+    <Card isSelected={isSelected} onPress={() => onPress(travelMode)} style={styles.tile}>
+      <IconText
+        icon={TRAVEL_MODE_ICONS[travelMode]}
+        variant="label"
+        color={isSelected ? colors.link : colors.muted}
+      >
+        {label}
+      </IconText>
+      {route ? (
+        <Text variant="section">
+          {formatTravelTime(route.durationS)}{' '}
+          <Text variant="secondary">{formatLength(route.distanceM)}</Text>
+        </Text>
+      ) : (
+        <Text color={colors.muted} style={styles.status}>
+          {status}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: spacing.xs, padding: spacing.gap, borderRadius: radii.row },
+  status: { lineHeight: 24 },
+});
