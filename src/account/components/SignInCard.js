@@ -29,6 +29,6 @@ export function SignInCard() {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 120 },
+  cover: { height: 176 },
   content: { gap: spacing.sm, padding: spacing.card },
 });

@@ -63,5 +63,5 @@ export function SignInScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 150, borderRadius: radii.card, overflow: 'hidden' },
+  cover: { height: 184, borderRadius: radii.card, overflow: 'hidden' },
 });
