@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { resources } from './resources.js';
 
 const SOURCE_DIRECTORY = new URL('../', import.meta.url);
-const PLURAL_SUFFIX = /_(zero|one|many|other)$/;
+const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 function flattenTranslations(translations, prefix = '') {
   return Object.entries(translations).flatMap(([name, value]) =>

@@ -1,15 +1,7 @@
-import { getDatabase } from '../../../functions/shared/firestore.js';
 import { seedTrail } from '../../../test/support/seedTrail.js';
+import { findDemoPlace } from '../findDemoPlace.js';
 
 const DEMO_TRAIL_NAME = 'Tour du mont Veyrier';
-
-async function findDemoTrail() {
-  const { docs } = await getDatabase()
-    .collection('places')
-    .where('name', '==', DEMO_TRAIL_NAME)
-    .get();
-  return { id: docs[0].id, ...docs[0].data() };
-}
 
 /** Returns a winding line in the Vercors, away from the demo places of the other scenes. */
 function createSegment(firstIndex, pointCount, getElevation) {
@@ -39,7 +31,7 @@ async function dragProfile({ page }) {
 export const scenes = {
   async detail(preview) {
     const { capture, open, pressButton, pressText, t } = preview;
-    await open({ link: `embellie://place/${(await findDemoTrail()).id}` });
+    await open({ link: `embellie://place/${(await findDemoPlace(DEMO_TRAIL_NAME)).id}` });
     await preview.waitForText(t('trails.open'));
     await capture('summary');
     await preview.scrollToText(t('places.location'));
@@ -53,7 +45,7 @@ export const scenes = {
   },
 
   async states({ capture, holdRequests, open, page, pressButton, pressText, setOffline, t }) {
-    const trail = await findDemoTrail();
+    const trail = await findDemoPlace(DEMO_TRAIL_NAME);
     await open({ position: trail });
     await pressButton(t('explore.filters.type'));
     await pressButton(t('categories.trail'));
