@@ -4,7 +4,7 @@ import { computeDistanceM } from './geo.js';
 
 const COORDINATE_PRECISION = 6;
 // Keeps a stored track near 250 KB, well within one Firestore document and one storage row.
-export const MAX_STORED_POINT_COUNT = 20_000;
+const MAX_STORED_POINT_COUNT = 20_000;
 
 export function roundTo(value, decimalCount) {
   return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;

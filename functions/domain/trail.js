@@ -16,8 +16,6 @@ export const HARD_SAC_SCALES = [
   'demanding_alpine_hiking',
   'difficult_alpine_hiking',
 ];
-/** `path` is a path or track whose surface is not recorded. */
-export const SURFACES = ['paved', 'gravel', 'dirt', 'grass', 'rock', 'sand', 'path', 'unknown'];
 
 const NO_ELEVATION_FIGURES = {
   ascentM: null,

@@ -22,7 +22,10 @@ const ROAD_PATTERN =
   /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service)/;
 const PATH_PATTERN = /^(path|footway|track|bridleway|cycleway|steps)$/;
 
-/** Returns one of `SURFACES` for a way. A value such as `concrete:plates` counts by its prefix. */
+/**
+ * Returns a key of `TAG_VALUES_BY_SURFACE`, `path` for a path whose surface is not recorded, or
+ * `unknown`. A value such as `concrete:plates` counts by its prefix.
+ */
 function getSurface({ surface = '', tracktype, highway = '' }) {
   const taggedSurface =
     SURFACES_BY_TAG_VALUE.get(surface.split(/[:;]/)[0]) ?? SURFACES_BY_TRACK_TYPE.get(tracktype);
