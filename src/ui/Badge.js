@@ -11,7 +11,7 @@ export function Badge({ label, tone = 'neutral', icon, iconColor, style }) {
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={14} color={iconColor ?? color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -10,6 +10,8 @@ import { colors, radii, spacing } from '../../ui/theme.js';
 import { getConditionIcon } from '../../weather/conditionIcons.js';
 import { useForecast } from '../../weather/hooks/useForecast.js';
 
+const COVER_WIDTH_RATIO = 0.3;
+
 /** A result over the map. Only the selected card loads its forecast, the one of Place Detail. */
 export const CarouselCard = memo(function CarouselCard({ place, width, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export const CarouselCard = memo(function CarouselCard({ place, width, isSelecte
   return (
     <PlaceRow
       place={place}
-      coverSize={104}
+      coverSize={Math.round(width * COVER_WIDTH_RATIO)}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.card, { width }, isSelected && styles.selected]}
