@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, toCalendarDate } from '@embellie/domain/calendar';
+import { pressCalendarDate } from '../../dev/preview/pressCalendarDate.js';
+import { getDate } from '../../dev/screenshots/seedTrip.js';
 import { getDatabase, waitUntil } from '../support/backend.js';
 import { setUpBrowser } from '../support/browser.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
@@ -23,14 +24,6 @@ async function signUp({ fillField, pressButton }) {
   await fillField('Email', `${randomUUID()}@example.com`);
   await fillField('Password', 'test-password');
   await pressButton('Create my account');
-}
-
-async function pressDate({ findByRole, pressButton }, dayOffset) {
-  const date = new Date(addCalendarDays(toCalendarDate(Date.now()), dayOffset));
-  const label = date.toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-  await findByRole('button', 'Next month').waitFor();
-  if ((await findByRole('button', label).count()) === 0) await pressButton('Next month');
-  await pressButton(label);
 }
 
 async function dragStopDown({ findByRole, page }, name, distance) {
@@ -63,8 +56,8 @@ test('a visitor finds a place, reads its weather, signs up and plans a trip', as
   await pressButton('Add to trip');
   await signUp(preview);
   await pressButton(/New trip/);
-  await pressDate(preview, 2);
-  await pressDate(preview, 3);
+  await pressCalendarDate(preview, getDate(2));
+  await pressCalendarDate(preview, getDate(3));
   await pressButton('Continue with 2 days');
   await pressButton('Plan my trip');
 

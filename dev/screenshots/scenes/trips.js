@@ -1,5 +1,5 @@
-import { createFormatters } from '../../../src/i18n/createFormatters.js';
 import { createUser } from '../../backend/users.js';
+import { pressCalendarDate } from '../../preview/pressCalendarDate.js';
 import { DESTINATIONS, getDate, seedTrip } from '../seedTrip.js';
 
 const GULF_TRIP = { name: 'Golfe du Morbihan', startOffset: 8 };
@@ -34,14 +34,6 @@ async function openTrip(preview, trip) {
 async function chooseMenuItem({ pressButton, t }, itemName) {
   await pressButton(t('trips.menu.title'));
   await pressButton(t(`trips.menu.${itemName}`));
-}
-
-async function pressDate({ findByRole, pressButton, language, t }, dayOffset) {
-  const label = createFormatters(language, t).formatDate(getDate(dayOffset), 'long');
-  if ((await findByRole('button', label).count()) === 0) {
-    await pressButton(t('trips.form.nextMonth'));
-  }
-  await pressButton(label);
 }
 
 /** Matches a label that ends with a place's name. */
@@ -90,8 +82,8 @@ export const scenes = {
       .getByRole('button', { name: /Vannes/ })
       .first()
       .click();
-    await pressDate(preview, 8);
-    await pressDate(preview, 10);
+    await pressCalendarDate(preview, getDate(8));
+    await pressCalendarDate(preview, getDate(10));
     await capture('wizard-dates');
     await pressButton(t('trips.wizard.continueWithDays', { count: 3 }));
     await capture('wizard-preferences');
@@ -136,8 +128,8 @@ export const scenes = {
     await capture('regenerate');
     await pressButton(t('common.cancel'));
     await chooseMenuItem(preview, 'edit');
-    await pressDate(preview, 20);
-    await pressDate(preview, 22);
+    await pressCalendarDate(preview, getDate(20));
+    await pressCalendarDate(preview, getDate(22));
     await capture('edit');
     await pressButton(t('common.save'));
     await capture('edit-shorten');
