@@ -7,6 +7,7 @@ const ACCENT_COLOR = '#2563EB';
 function buildPlugins({ androidMapsKey, sentryDsn }) {
   return [
     './config/plugins/withLocalNotificationsOnly.cjs',
+    './config/plugins/withoutOfflineBackup.cjs',
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     [
       'expo-location',

@@ -13,6 +13,7 @@ import { createTravelSimulator } from './simulator/createTravelSimulator.js';
 import { observeGuidanceLines } from './simulator/observeGuidanceLines.js';
 import { SimulatorControls } from './simulator/SimulatorControls.js';
 import { connectivity } from './standIns/connectivity.js';
+import { files, resolveTileFile } from './standIns/files.js';
 import { linking } from './standIns/linking.js';
 import { previewOptions } from './standIns/previewOptions.js';
 import { sharing } from './standIns/sharing.js';
@@ -28,6 +29,7 @@ const services = {
   ...createSimulatedOutputs(),
   clock: { now: () => Date.now() },
   connectivity,
+  files,
   ids: { createUuid: () => crypto.randomUUID() },
   linking,
   locale,
@@ -35,7 +37,7 @@ const services = {
     position: previewOptions.position,
     permissionStatus: previewOptions.locationPermission,
   }),
-  map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl }),
+  map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl, resolveTileFile }),
   notifications: createSimulatedNotifications(),
   sharing,
   speech,

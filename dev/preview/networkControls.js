@@ -25,7 +25,8 @@ export function createNetworkControls(page, allowConsoleError) {
 
   function interceptRequests(target, handleRoute) {
     allowConsoleError(NETWORK_ERROR_PATTERN);
-    const pattern = target === 'firestore' ? FIRESTORE_URL_PATTERN : new RegExp(`/${target}(/|$)`);
+    const pattern =
+      target === 'firestore' ? FIRESTORE_URL_PATTERN : new RegExp(`/${target}(/|\\?|$)`);
     return page.route(pattern, handleRoute);
   }
 

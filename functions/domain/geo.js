@@ -55,3 +55,8 @@ export function computeBounds(coordinates) {
 export function isInBounds({ lat, lon }, [west, south, east, north]) {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
+
+export function doBoundsIntersect([west, south, east, north], otherBounds) {
+  const [otherWest, otherSouth, otherEast, otherNorth] = otherBounds;
+  return west <= otherEast && otherWest <= east && south <= otherNorth && otherSouth <= north;
+}

@@ -8,6 +8,7 @@ import commonEn from './en/common.json';
 import directionsEn from './en/directions.json';
 import exploreEn from './en/explore.json';
 import mapEn from './en/map.json';
+import offlineEn from './en/offline.json';
 import placesEn from './en/places.json';
 import remindersEn from './en/reminders.json';
 import trailsEn from './en/trails.json';
@@ -23,6 +24,7 @@ import commonFr from './fr/common.json';
 import directionsFr from './fr/directions.json';
 import exploreFr from './fr/explore.json';
 import mapFr from './fr/map.json';
+import offlineFr from './fr/offline.json';
 import placesFr from './fr/places.json';
 import remindersFr from './fr/reminders.json';
 import trailsFr from './fr/trails.json';
@@ -40,6 +42,7 @@ const FEATURES = {
   directions: { en: directionsEn, fr: directionsFr },
   explore: { en: exploreEn, fr: exploreFr },
   map: { en: mapEn, fr: mapFr },
+  offline: { en: offlineEn, fr: offlineFr },
   places: { en: placesEn, fr: placesFr },
   reminders: { en: remindersEn, fr: remindersFr },
   trails: { en: trailsEn, fr: trailsFr },

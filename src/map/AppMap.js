@@ -12,8 +12,9 @@ import { MapCanvas } from './MapCanvas.js';
  *
  * @param padding `{ top, right, bottom, left }`, the edges that other views cover.
  * @param attributionSide `left` or `right`.
+ * @param overlay a view drawn over the map and under its attribution.
  */
-export function AppMap({ style, padding, attributionSide = 'right', ...canvasProps }) {
+export function AppMap({ style, padding, attributionSide = 'right', overlay, ...canvasProps }) {
   const { t } = useTranslation();
   const { map } = useServices();
   const mapPadding = { top: 0, right: 0, bottom: 0, left: 0, ...padding };
@@ -28,6 +29,7 @@ export function AppMap({ style, padding, attributionSide = 'right', ...canvasPro
   return (
     <View style={[style ?? styles.fill, styles.map]}>
       <MapCanvas mapPadding={mapPadding} {...canvasProps} />
+      {overlay}
       <MapAttribution style={{ bottom: mapPadding.bottom, [attributionSide]: spacing.sm }} />
     </View>
   );

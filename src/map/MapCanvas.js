@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MapGapNotice } from '../offline/components/MapGapNotice.js';
+import { useOfflineCoverage } from '../offline/hooks/useOfflineCoverage.js';
 import { useServices } from '../services/ServicesContext.js';
 import { getBaseMapProps } from './baseMapProps.js';
 import { MapContext } from './MapContext.js';
@@ -50,11 +52,12 @@ export function MapCanvas({ ref, initialBounds, fitCoordinates, mapPadding, chil
   // Android loses children added before `onMapReady`, and cannot fit a map that has no size.
   const isReady = isMapLoaded && size.width > 0;
   const camera = useMapCamera(mapRef, size.height);
-  const { key: tileLayerKey, tileProps } = useTileLayer({ isOutdoor });
   const context = useMemo(
     () => ({ camera, viewport: toViewport(region, size.width) }),
     [camera, region, size.width],
   );
+  const { maxZoom: offlineMaxZoom, gap } = useOfflineCoverage(context.viewport);
+  const { key: tileLayerKey, tileProps } = useTileLayer({ isOutdoor, offlineMaxZoom });
 
   useImperativeHandle(ref, () => camera, [camera]);
   useAutomaticFit(camera, fitCoordinates, isReady);
@@ -74,25 +77,28 @@ export function MapCanvas({ ref, initialBounds, fitCoordinates, mapPadding, chil
   }
 
   return (
-    <MapView
-      ref={mapRef}
-      {...getBaseMapProps({ hasTileLayer: tileProps !== null, isInteractive, isRotatable })}
-      initialRegion={initialRegion}
-      mapPadding={isReady ? mapPadding : undefined}
-      onMapReady={() => setIsMapLoaded(true)}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      onRegionChangeComplete={handleRegionChange}
-      onPanDrag={onPan && (() => onPan())}
-      onPress={handlePress}
-      style={StyleSheet.absoluteFill}
-    >
-      {isReady && (
-        // iOS stacks later overlays on top, so lines remount together with the tile layer.
-        <MapContext key={tileLayerKey} value={context}>
-          {tileProps && <UrlTile {...tileProps} />}
-          {children}
-        </MapContext>
-      )}
-    </MapView>
+    <>
+      <MapView
+        ref={mapRef}
+        {...getBaseMapProps({ hasTileLayer: tileProps !== null, isInteractive, isRotatable })}
+        initialRegion={initialRegion}
+        mapPadding={isReady ? mapPadding : undefined}
+        onMapReady={() => setIsMapLoaded(true)}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+        onRegionChangeComplete={handleRegionChange}
+        onPanDrag={onPan && (() => onPan())}
+        onPress={handlePress}
+        style={StyleSheet.absoluteFill}
+      >
+        {isReady && (
+          // iOS stacks later overlays on top, so lines remount together with the tile layer.
+          <MapContext key={tileLayerKey} value={context}>
+            {tileProps && <UrlTile {...tileProps} />}
+            {children}
+          </MapContext>
+        )}
+      </MapView>
+      {isReady && <MapGapNotice gap={gap} mapPadding={mapPadding} />}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 import { useUserDocumentSync } from '../account/hooks/useUserDocumentSync.js';
 import { watchSession } from '../account/services/session.js';
 import { useGuestChecklistAdoption } from '../checklists/hooks/useGuestChecklistAdoption.js';
+import { useOfflineTasks } from '../offline/hooks/useOfflineTasks.js';
 import { useReminders } from '../reminders/hooks/useReminders.js';
 import { useServices } from '../services/ServicesContext.js';
 import { startSync } from '../store/startSync.js';
@@ -20,6 +21,7 @@ export function BackgroundTasks() {
   useUserDocumentSync();
   useTripSync();
   useGuestChecklistAdoption();
+  useOfflineTasks();
   useReminders();
   useNoticeToasts();
   useDeepLinks();

@@ -8,6 +8,7 @@ import { DirectionsScreen } from '../directions/screens/DirectionsScreen.js';
 import { FollowTrailScreen } from '../directions/screens/FollowTrailScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
 import { WeekendScreen } from '../explore/screens/WeekendScreen.js';
+import { OfflineMapsScreen } from '../offline/screens/OfflineMapsScreen.js';
 import { PlaceDetailScreen } from '../places/screens/PlaceDetailScreen.js';
 import { TrailDetailScreen } from '../trails/screens/TrailDetailScreen.js';
 import { EditTripScreen } from '../trips/screens/EditTripScreen.js';
@@ -35,6 +36,7 @@ export const STACK_SCREENS = {
   EditTrip: EditTripScreen,
   FollowTrail: FollowTrailScreen,
   NewTrip: NewTripScreen,
+  OfflineMaps: OfflineMapsScreen,
   PasswordReset: PasswordResetScreen,
   PlaceChecklist: PlaceChecklistScreen,
   PlaceDetail: PlaceDetailScreen,

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { connectivity } from './connectivity.js';
 import { haptics } from './haptics.js';
 import { keepAwake } from './keepAwake.js';
+import { createFileService } from './files.js';
 import { linking } from './linking.js';
 import { locale } from './locale.js';
 import { location } from './location.js';
@@ -17,6 +18,7 @@ export function createDeviceServices() {
     clock: { now: Date.now },
     connectivity,
     haptics,
+    files: createFileService(),
     ids: { createUuid: randomUUID },
     keepAwake,
     linking,

@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import { createRequestError, toRequestError } from '../services/requestErrors.js';
-import { selectIsOnline } from './connectivitySlice.js';
+import { selectIsBackendReachable, selectIsOnline } from './connectivitySlice.js';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const FINAL_ERROR_CODES = new Set(['not-found', 'permission-denied', 'invalid-argument']);
@@ -17,12 +17,16 @@ async function sendRequest({ send, copyKey, timeoutMs = DEFAULT_TIMEOUT_MS }, th
 
 async function readFallback({ readOffline, copyKey }, thunkApi) {
   const { services, storedCopies } = thunkApi.extra;
-  const offlineData = await readOffline?.(services, thunkApi);
+  const offlineData = await readOffline?.(services, thunkApi).catch((error) => {
+    services.errorReporter.report(error);
+    return null;
+  });
   return offlineData ?? (copyKey ? storedCopies.read(copyKey) : null);
 }
 
 /**
- * The base query of every endpoint.
+ * The base query of every endpoint. While the backend is known to be unreachable, saved data
+ * answers at once instead of after a timeout.
  *
  * @param request.send `(services, thunkApi) => Promise` that performs the request.
  * @param request.copyKey stores the response (an object of public data) under this key. When a
@@ -32,6 +36,10 @@ async function readFallback({ readOffline, copyKey }, thunkApi) {
  * @param request.timeoutMs how long to wait for `send`.
  */
 export async function executeRequest(request, thunkApi) {
+  const isBackendReachable = selectIsBackendReachable(thunkApi.getState());
+  const savedData = isBackendReachable ? null : await readFallback(request, thunkApi);
+  if (savedData) return { data: savedData };
+
   try {
     return { data: await sendRequest(request, thunkApi) };
   } catch (thrownError) {

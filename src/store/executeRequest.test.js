@@ -7,10 +7,10 @@ const clock = { now: () => 1000 };
 const succeed = async () => ({ name: 'Annecy' });
 const failWith = (code) => () => Promise.reject(createRequestError(code, 'Failed'));
 
-function createThunkApi({ isOnline = true, maxTotalLength } = {}) {
+function createThunkApi({ isOnline = true, isBackendReachable = true, maxTotalLength } = {}) {
   const services = { storage: createMemoryStorage(), clock, errorReporter: { report: jest.fn() } };
   return {
-    getState: () => ({ connectivity: { isOnline } }),
+    getState: () => ({ connectivity: { isOnline, isBackendReachable } }),
     extra: { services, storedCopies: createStoredCopies(services, maxTotalLength) },
   };
 }
@@ -39,6 +39,23 @@ test('fails as offline when there is no connection and no copy', async () => {
 test('reads offline data when the request times out', async () => {
   const request = { send: () => new Promise(() => {}), readOffline: succeed, timeoutMs: 1 };
   expect(await executeRequest(request, createThunkApi())).toEqual({ data: { name: 'Annecy' } });
+});
+
+test('reads offline data without a request while the backend is unreachable', async () => {
+  const request = { send: jest.fn(), readOffline: succeed };
+  const { data } = await executeRequest(request, createThunkApi({ isBackendReachable: false }));
+  expect(data).toEqual({ name: 'Annecy' });
+  expect(request.send).not.toHaveBeenCalled();
+});
+
+test('still sends a request that has no offline data while the backend is unreachable', async () => {
+  const thunkApi = createThunkApi({ isBackendReachable: false });
+  expect(await executeRequest({ send: succeed }, thunkApi)).toEqual({ data: { name: 'Annecy' } });
+});
+
+test('keeps the connection error when the offline data is unreadable', async () => {
+  const request = { send: failWith('unavailable'), readOffline: failWith('corrupt') };
+  expect((await executeRequest(request, createThunkApi())).error.code).toBe('unavailable');
 });
 
 test('evicts the oldest copy beyond the size limit', async () => {

@@ -2,6 +2,8 @@ import { checklistsSlice, guestChecklistsSlice } from '../checklists/store/check
 import { guidanceSlice } from '../directions/guidanceSlice.js';
 import { exploreSlice } from '../explore/exploreSlice.js';
 import { mapSlice } from '../map/mapSlice.js';
+import { areasSlice } from '../offline/store/areasSlice.js';
+import { storageSlice } from '../offline/store/storageSlice.js';
 import { remindersSlice } from '../reminders/remindersSlice.js';
 import { declinedOffersSlice } from '../trips/store/declinedOffersSlice.js';
 import { tripsSlice } from '../trips/store/tripsSlice.js';
@@ -18,6 +20,8 @@ export const DEVICE_SLICES = [
   sessionSlice,
   settingsSlice,
   mapSlice,
+  areasSlice,
+  storageSlice,
   exploreSlice,
   guestChecklistsSlice,
   remindersSlice,

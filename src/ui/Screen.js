@@ -5,7 +5,8 @@ import { layout } from './layout.js';
 import { colors, spacing } from './theme.js';
 
 /** The frame of a screen: a fixed header and footer around content that avoids the keyboard. */
-export function Screen({ header, footer, isScrollable, contentStyle, refreshControl, children }) {
+export function Screen({ header, footer, isScrollable, contentStyle, children, ...scrollProps }) {
+  const { refreshControl, scrollRef } = scrollProps;
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.page + (footer ? 0 : insets.bottom);
 
@@ -14,6 +15,7 @@ export function Screen({ header, footer, isScrollable, contentStyle, refreshCont
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[layout.page, { paddingBottom }, contentStyle]}

@@ -7,6 +7,7 @@ import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocat
 import { createSimulatedNotifications } from '../../dev/standIns/createSimulatedNotifications.js';
 import { createSimulatedOutputs } from '../../dev/standIns/createSimulatedOutputs.js';
 import { createFakeConnectivity } from './createFakeConnectivity.js';
+import { createFakeFiles } from './createFakeFiles.js';
 import { createFakeLinking } from './createFakeLinking.js';
 import { createFakeMap } from './createFakeMap.js';
 import { createMemoryStorage } from './createMemoryStorage.js';
@@ -35,6 +36,7 @@ export function createTestServices(overrides = {}) {
     ...createSimulatedOutputs(),
     clock: { now: () => Date.now() },
     connectivity: createFakeConnectivity(),
+    files: createFakeFiles(),
     ids: { createUuid: randomUUID },
     linking: createFakeLinking(),
     locale: { language: 'en' },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OfflineMapsRow } from '../../offline/components/OfflineMapsRow.js';
 import { RemindersRow } from '../../reminders/components/RemindersRow.js';
 import { layout } from '../../ui/layout.js';
 import { ListGroup } from '../../ui/ListGroup.js';
@@ -19,6 +20,9 @@ export function ProfileScreen({ navigation }) {
   return (
     <Screen isScrollable header={<ScreenHeader title={t('account.profile')} />}>
       {account ? <AccountCard account={account} /> : <SignInCard />}
+      <ListGroup>
+        <OfflineMapsRow />
+      </ListGroup>
       <ListGroup>
         <LanguageRow />
         <RemindersRow />

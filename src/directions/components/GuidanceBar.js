@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
+import { SavedMapLine } from '../../offline/components/SavedMapLine.js';
 import { Button } from '../../ui/Button.js';
 import { Text } from '../../ui/Text.js';
 import { colors, spacing } from '../../ui/theme.js';
@@ -10,7 +11,7 @@ import { BottomPanel } from './BottomPanel.js';
 import { DestinationRow } from './DestinationRow.js';
 
 /** The bottom bar of a journey or a trail: what remains, End, and `children` for the progress. */
-export function GuidanceBar({ destination, headline, detail, onEnd, children }) {
+export function GuidanceBar({ position, destination, headline, detail, onEnd, children }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const endButton = (
@@ -36,6 +37,7 @@ export function GuidanceBar({ destination, headline, detail, onEnd, children }) 
         </Text>
       </DestinationRow>
       {children}
+      <SavedMapLine position={position} destination={destination} />
     </BottomPanel>
   );
 }

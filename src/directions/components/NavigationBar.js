@@ -13,13 +13,14 @@ export function NavigationBar({ session: { fix, progress, completedM, error }, .
 
   if (error) {
     const distance = formatLength(computeDistanceM(fix, barProps.destination));
-    return <GuidanceBar {...barProps} headline={distance} />;
+    return <GuidanceBar {...barProps} position={fix} headline={distance} />;
   }
   const { remainingM, remainingS, match } = progress;
   const travelledM = completedM + match.alongM;
   return (
     <GuidanceBar
       {...barProps}
+      position={fix}
       headline={formatTravelTime(remainingS)}
       detail={`${formatLength(remainingM)} · ${formatArrivalTime(remainingS)}`}
     >

@@ -67,6 +67,7 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
         <TrackLayer segments={segments} isLoop={isLoop} lineWidth={GUIDANCE_LINE_WIDTH} />
       </GuidanceMap>
       <GuidanceBar
+        position={fix}
         destination={place}
         headline={formatTravelTime(remainingS)}
         detail={formatArrivalTime(remainingS)}

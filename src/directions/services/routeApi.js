@@ -1,3 +1,4 @@
+import { createRouteReader } from '../../offline/saved/savedRoutes.js';
 import { callFunction } from '../../services/callFunction.js';
 import { api } from '../../store/api.js';
 
@@ -15,7 +16,10 @@ export const routeApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Takes the result of `toRouteRequest`. A route has no stored copy: it reveals a position. */
     findRoute: build.query({
-      query: (request) => ({ send: (services) => callFunction(services, 'findRoute', request) }),
+      query: (request) => ({
+        send: (services) => callFunction(services, 'findRoute', request),
+        readOffline: createRouteReader(request),
+      }),
     }),
   }),
 });

@@ -11,11 +11,12 @@ import { TownRow } from './TownRow.js';
 export function ResultListHeader({ explore, towns }) {
   const { t } = useTranslation();
   const { filters, query, results, chooseTown } = explore;
-  const { storedAt, totalCount } = results.firstPage ?? {};
+  const { storedAt, totalCount, isFromSavedAreas } = results.firstPage ?? {};
+  const noticeMessage = isFromSavedAreas ? t('offline.searchNotice') : undefined;
 
   return (
     <View style={styles.header}>
-      {storedAt && <OfflineNotice storedAt={storedAt} />}
+      {storedAt && <OfflineNotice storedAt={storedAt} message={noticeMessage} />}
       {!query && <BrowseHeader explore={explore} />}
       {towns.length > 0 && (
         <>

@@ -1,3 +1,7 @@
+import {
+  createPlaceSearchReader,
+  createTownSearchReader,
+} from '../../offline/saved/savedSearch.js';
 import { callFunction } from '../../services/callFunction.js';
 import { api } from '../../store/api.js';
 
@@ -15,12 +19,16 @@ function createPlaceSearchRequest({ queryArg, pageParam: cursor }) {
   const parameters = { limit: PAGE_SIZE, ...queryArg, ...(cursor && { cursor }) };
   return {
     send: (services) => callFunction(services, 'searchPlaces', parameters),
+    readOffline: createPlaceSearchReader(parameters),
     copyKey: cursor || parameters.query ? undefined : buildCopyKey(parameters),
   };
 }
 
 function createTownSearchRequest(parameters) {
-  return { send: (services) => callFunction(services, 'searchTowns', parameters) };
+  return {
+    send: (services) => callFunction(services, 'searchTowns', parameters),
+    readOffline: createTownSearchReader(parameters),
+  };
 }
 
 export const searchApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).injectEndpoints({

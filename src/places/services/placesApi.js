@@ -1,3 +1,4 @@
+import { createPlaceReader } from '../../offline/saved/savedDocuments.js';
 import { readDocument } from '../../services/readFirestore.js';
 import { api } from '../../store/api.js';
 
@@ -6,6 +7,7 @@ export const placesApi = api.enhanceEndpoints({ addTagTypes: ['Place'] }).inject
     getPlace: build.query({
       query: (placeId) => ({
         send: (services) => readDocument(services, `places/${placeId}`),
+        readOffline: createPlaceReader(placeId),
         copyKey: `places/${placeId}`,
       }),
       providesTags: ['Place'],

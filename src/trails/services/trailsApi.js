@@ -1,3 +1,4 @@
+import { createTrailReader } from '../../offline/saved/savedDocuments.js';
 import { readDocument } from '../../services/readFirestore.js';
 import { api } from '../../store/api.js';
 
@@ -6,6 +7,7 @@ export const trailsApi = api.injectEndpoints({
     getTrail: build.query({
       query: (placeId) => ({
         send: (services) => readDocument(services, `trails/${placeId}`),
+        readOffline: createTrailReader(placeId),
         copyKey: `trails/${placeId}`,
       }),
     }),

@@ -5,6 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCard } from '../../../map/MapCard.js';
+import { TripOfflineCard } from '../../../offline/components/TripOfflineCard.js';
 import { Screen } from '../../../ui/Screen.js';
 import { spacing } from '../../../ui/theme.js';
 import { ForecastStatus } from '../../../weather/components/ForecastStatus.js';
@@ -62,6 +63,7 @@ export function TripProgramme({ trip }) {
   const listFooter = (
     <View style={styles.sections}>
       {places.length === 0 && <EmptyDay trip={trip} />}
+      <TripOfflineCard trip={trip} />
       <NearbySuggestions
         trip={trip}
         dayIndex={dayIndex}
