@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { AppMap } from '../../map/AppMap.js';
+import { useIsOnline } from '../../store/useIsOnline.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { layout } from '../../ui/layout.js';
@@ -22,6 +23,7 @@ export function AreaPicker({ selection, estimate }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const dispatch = useDispatch();
+  const isOnline = useIsOnline();
   const areas = useSelector(selectAreas);
   const { area, bounds, frame, preferredLevel } = selection;
   const { manifest, error, exceededLimit, isListed } = estimate;
@@ -41,11 +43,13 @@ export function AreaPicker({ selection, estimate }) {
         fitCoordinates={selection.fitCoordinates}
         onViewportChange={selection.setViewport}
         overlay={
-          <SelectionOverlay
-            frame={frame}
-            isValid={!bounds || Boolean(area)}
-            onChange={selection.setFrame}
-          />
+          isOnline && (
+            <SelectionOverlay
+              frame={frame}
+              isValid={!bounds || Boolean(area)}
+              onChange={selection.setFrame}
+            />
+          )
         }
       >
         {areas.map((listedArea) => (

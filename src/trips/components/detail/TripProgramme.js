@@ -61,7 +61,7 @@ export function TripProgramme({ trip }) {
   );
 
   const listFooter = (
-    <View style={styles.sections}>
+    <View style={[styles.sections, places.length > 0 && styles.footer]}>
       {places.length === 0 && <EmptyDay trip={trip} />}
       <TripOfflineCard trip={trip} />
       <NearbySuggestions
@@ -111,5 +111,6 @@ export function TripProgramme({ trip }) {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.page },
   sections: { gap: spacing.gap },
+  footer: { paddingTop: spacing.page },
   header: { paddingBottom: spacing.gap },
 });
