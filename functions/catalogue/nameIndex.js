@@ -58,6 +58,10 @@ function listCorrectedPrefixes(word) {
   ];
 }
 
+function listQueryCorrections(query) {
+  return [...new Set([query.letters, query.terms[0].word])].flatMap(listCorrectedPrefixes);
+}
+
 /** Keeps the best match of each item, which has one entry per indexed word. */
 function deduplicateMatches(matches) {
   const matchesById = new Map();
@@ -75,8 +79,14 @@ export async function findNameMatches(index, query) {
   const matches = matchNames(items, query, { allowsTypo: false });
   if (matches.length > 0) return deduplicateMatches(matches);
 
-  const words = new Set([query.letters, query.terms[0].word]);
-  const prefixes = [...words].flatMap(listCorrectedPrefixes);
+  const prefixes = listQueryCorrections(query);
   const correctedItems = await listValues(index, prefixes, MAX_VALUES_PER_CORRECTION);
   return deduplicateMatches(matchNames([...items, ...correctedItems], query, { allowsTypo: true }));
+}
+
+/** Returns `matches` and the prominent items that match `query` with a typo. */
+export async function addProminentTypoMatches(index, query, matches) {
+  const prefixes = listQueryCorrections(query).filter((prefix) => prefix[0] === PROMINENT_TIER);
+  const items = await listValues(index, prefixes, MAX_VALUES_PER_CORRECTION);
+  return deduplicateMatches([...matches, ...matchNames(items, query, { allowsTypo: true })]);
 }

@@ -7,16 +7,19 @@ const MIN_PROMINENT_POPULATION = 20_000;
 /** Ranks "Marseille 13" below the towns of its size. */
 const DISTRICT_WEIGHT = 0.125;
 
+export function isProminentTown({ population }) {
+  return population >= MIN_PROMINENT_POPULATION;
+}
+
 /** Each entry carries one alternate name at most, as a capital can have a hundred. */
 function listNameEntries({ alternateNames = [], isDistrict, ele, ...fields }) {
   const town = isDistrict ? { ...fields, population: fields.population * DISTRICT_WEIGHT } : fields;
-  const isProminent = town.population >= MIN_PROMINENT_POPULATION;
   const alternateEntries = alternateNames.map((name) => [
     listNameKeys(name, town.id, false)[0],
     { ...town, alternateNames: [name] },
   ]);
   const primaryEntries = listPrimaryNames(town)
-    .flatMap((name) => listNameKeys(name, town.id, isProminent))
+    .flatMap((name) => listNameKeys(name, town.id, isProminentTown(town)))
     .map((key) => [key, town]);
   return [...alternateEntries, ...primaryEntries];
 }

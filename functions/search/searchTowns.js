@@ -7,7 +7,8 @@ import { computeTownRelevance } from '@embellie/domain/search/ranking';
 import { object } from 'yup';
 import { TOWN_NAME_INDEX } from '../catalogue/indexNames.js';
 import { queryIndexes } from '../catalogue/indexReader.js';
-import { findNameMatches } from '../catalogue/nameIndex.js';
+import { addProminentTypoMatches, findNameMatches } from '../catalogue/nameIndex.js';
+import { isProminentTown } from '../catalogue/townEntries.js';
 import { getDatabase } from '../shared/firestore.js';
 import { querySchema } from './schemas.js';
 
@@ -36,7 +37,9 @@ async function findTownMatches(index, text) {
   for (const queryText of new Set([text, removeAddressParts(text)])) {
     const query = parseQuery(queryText);
     const matches = query ? await findNameMatches(index, query) : [];
-    if (matches.length > 0) return matches;
+    if (matches.some(({ item }) => isProminentTown(item))) return matches;
+    // A misspelled city can be the start of a village: "narbone" matches Narboneta as typed.
+    if (matches.length > 0) return addProminentTypoMatches(index, query, matches);
   }
   return [];
 }

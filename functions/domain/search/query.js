@@ -41,7 +41,7 @@ export function parseQuery(text) {
   };
 }
 
-/** Returns the town in "56000 Vannes", "Sarlat, Dordogne" or "Vienne (Isère)". */
+/** Returns the town in "56000 Vannes", "Paris 15e", "Sarlat, Dordogne" or "Vienne (Isère)". */
 export function removeAddressParts(text) {
-  return text.replace(/\b\d{4,5}\b/g, ' ').replace(/(\p{L})[ )]*[,(].*$/u, '$1');
+  return text.replace(/\b\d+(er|[eè]me|e)?\b/g, ' ').replace(/(\p{L})[ )]*[,(].*$/u, '$1');
 }
