@@ -15,4 +15,4 @@ export {
   runCommunityJobs,
 } from './community/index.js';
 export { moderateContent, processContentReport, setModeratorRole } from './moderation/index.js';
-export { deleteAccount } from './accounts/index.js';
+export { cleanUpDeletedUser, deleteAccount } from './accounts/index.js';

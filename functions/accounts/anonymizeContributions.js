@@ -1,3 +1,4 @@
+import { buildContentReport } from '@embellie/domain/community/moderation';
 import { getReviewId } from '@embellie/domain/community/reviews';
 import { updatePlace } from '../catalogue/catalogueTransaction.js';
 import { deleteDocuments, rewriteDocuments, updateDocuments } from '../shared/documents.js';
@@ -10,21 +11,35 @@ function queryByReviewAuthor(collection, uid) {
   return collection.where('targetId', '>=', prefix).where('targetId', '<', `${prefix}\uffff`);
 }
 
+/**
+ * Stages a copy of `report` about the review `targetId`, without its note, which can name the
+ * author. The trigger of the copy queues the review again.
+ */
+function copyReport(transaction, report, targetId) {
+  const { userId: uid, targetType, reason, createdAt } = report.data();
+  const { path, data } = buildContentReport({ uid, targetType, targetId, reason, createdAt });
+  transaction.create(report.ref.firestore.doc(path), data);
+}
+
 /** A review's id contains the uid, so a review that stays moves to a random id. */
 async function anonymizeReviews(database, { uid, shouldDeleteContent }) {
   const reviews = database.collection('reviews');
-  const queueEntries = queryByReviewAuthor(database.collection('moderationQueue'), uid);
-  // Its reports cannot follow a review to the new id, so a reported one is not kept.
-  const reportedIds = (await queueEntries.get()).docs.map((entry) => entry.get('targetId'));
+  const reports = queryByReviewAuthor(database.collection('contentReports'), uid);
+  const openReports = (await reports.get()).docs.filter(
+    (report) => report.get('status') === 'open',
+  );
   await rewriteDocuments(reviews.where('userId', '==', uid), (transaction, review) => {
     transaction.delete(review.ref);
-    const isDiscarded = review.get('status') === 'rejected' || reportedIds.includes(review.id);
-    if (shouldDeleteContent || isDiscarded) return;
-    transaction.create(reviews.doc(), { ...review.data(), ...ANONYMOUS_AUTHOR });
+    if (shouldDeleteContent || review.get('status') === 'rejected') return;
+    const copy = reviews.doc();
+    transaction.create(copy, { ...review.data(), ...ANONYMOUS_AUTHOR });
+    for (const report of openReports) {
+      if (report.get('targetId') === review.id) copyReport(transaction, report, copy.id);
+    }
   });
   await deleteDocuments(queryByReviewAuthor(database.collection('votes'), uid));
-  await deleteDocuments(queryByReviewAuthor(database.collection('contentReports'), uid));
-  await deleteDocuments(queueEntries);
+  await deleteDocuments(reports);
+  await deleteDocuments(queryByReviewAuthor(database.collection('moderationQueue'), uid));
   await updateDocuments(queryByReviewAuthor(database.collection('moderationActions'), uid), {
     targetId: null,
   });

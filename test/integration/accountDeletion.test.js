@@ -14,7 +14,7 @@ import { refreshReportedEntry } from '../../functions/moderation/queue.js';
 import { resolveQueueEntry } from '../../functions/moderation/resolveQueueEntry.js';
 import { checkSubmission } from '../../functions/submissions/checkSubmission.js';
 import { createUpstreamBudget } from '../../functions/weather/upstreamBudget.js';
-import { callFunction, getAdminAuth } from '../support/backend.js';
+import { callFunction, getAdminAuth, waitUntil } from '../support/backend.js';
 import {
   castVote,
   confirmDanger,
@@ -148,6 +148,15 @@ describe('with a published review and photo', () => {
     expect(await listStored('photos')).toMatchObject([anonymous]);
   });
 
+  test('the review stays with its open report', async () => {
+    await fileReport(OTHER, { targetType: 'review', targetId: `${USER.uid}_lake` });
+    await deleteAccount();
+    const [review] = (await context.database.collection('reviews').get()).docs;
+    expect(await listStored('contentReports')).toMatchObject([
+      { userId: OTHER.uid, targetId: review.id, status: 'open' },
+    ]);
+  });
+
   test('both are deleted on request', async () => {
     await deleteAccount(true);
     expect([...(await listStored('reviews')), ...(await listStored('photos'))]).toEqual([]);
@@ -178,6 +187,12 @@ test("the account's weather counter is deleted, and the shared ones stay", async
   await budget.reserveCalls({ uid: USER.uid, address: '127.0.0.1' }, 1);
   await deleteAccount();
   expect(await context.countStored('weatherBudgets')).toBe(2);
+});
+
+test('deleting only the sign-in deletes the user document too', async () => {
+  const { uid } = await createContributor();
+  await getAdminAuth().deleteUser(uid);
+  await waitUntil(async () => expect(await readStored(`users/${uid}`)).toBeUndefined());
 });
 
 describe('the deleteAccount function', () => {
