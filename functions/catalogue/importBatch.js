@@ -27,10 +27,15 @@ async function readAliases(database, transaction, uuids) {
   return new Map(aliases.map((snapshot) => [snapshot.id, snapshot.get('placeId')]));
 }
 
-/** Two ids of one source, or two Wikidata ids, are two places, however alike they look. */
-function hasOtherIdentity(place, { sourceName, sourceId, wikidataId }) {
+/**
+ * Two records of one source, or two Wikidata ids, are two places, however alike they look. A record
+ * without an id can be the correction of one that the run no longer lists.
+ */
+function hasOtherIdentity({ runKeysBySource }, place, { sourceName, sourceId, wikidataId }) {
   if (wikidataId && place.wikidataId) return wikidataId !== place.wikidataId;
-  return Boolean(sourceId && place.sources?.some(({ name }) => name === sourceName));
+  return (place.sources ?? []).some(
+    ({ name, key }) => name === sourceName && (sourceId || runKeysBySource.get(name).has(key)),
+  );
 }
 
 /** Detects two files that have the same name and number their rows alike. */
@@ -54,15 +59,16 @@ async function findPlaceByIdentity(batch, uuids) {
   return places.find(Boolean);
 }
 
-async function findPlaceByName({ buffer, placeIndex, createdPlaces }, record) {
+async function findPlaceByName(batch, record) {
+  const { buffer, placeIndex, createdPlaces } = batch;
   const indexedPlaces = await listItemsNear(placeIndex, record, SAME_NAME_RADIUS_M / 1000);
   const candidates = [
     ...indexedPlaces,
-    ...createdPlaces.filter((place) => !hasOtherIdentity(place, record)),
+    ...createdPlaces.filter((place) => !hasOtherIdentity(batch, place, record)),
   ].filter((candidate) => isSamePlace(record, candidate));
   for (const { id } of sortByDistance(candidates, record)) {
     const place = await buffer.getPlace(id);
-    if (!hasOtherIdentity(place, record)) return place;
+    if (!hasOtherIdentity(batch, place, record)) return place;
   }
   return undefined;
 }
@@ -92,8 +98,11 @@ async function importRecord(batch, record, uuids) {
 /**
  * Matches `records` with existing places and writes them and the place index in `transaction`.
  * Returns one result per record, and the `{ before, after }` revisions for the name index.
+ *
+ * @param context.runKeysBySource the source keys of every record of the run, by source name.
  */
-export async function importBatch({ transaction, placeIndex, townIndex, now }, records) {
+export async function importBatch({ transaction, ...context }, records) {
+  const { placeIndex } = context;
   const { database } = placeIndex;
   const uuidLists = records.map(listIdentityUuids);
   const allUuids = uuidLists.flat();
@@ -102,10 +111,8 @@ export async function importBatch({ transaction, placeIndex, townIndex, now }, r
   await buffer.loadPlaces(allUuids.map((uuid) => placeIdsByAlias.get(uuid) ?? uuid));
 
   const batch = {
+    ...context,
     buffer,
-    placeIndex,
-    townIndex,
-    now,
     placeIdsByAlias,
     newAliases: [],
     createdPlaces: [],

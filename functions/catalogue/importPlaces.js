@@ -8,6 +8,7 @@ import {
 } from './indexWriter.js';
 import { omitNullishFields } from './placeDocument.js';
 import { computeNameChanges } from './placeEntries.js';
+import { getSourceKey } from './recordIdentity.js';
 import { createSpatialKey } from './spatialIndex.js';
 
 /** The number of records held in memory and sorted together. */
@@ -27,8 +28,17 @@ async function* splitIntoRuns(records) {
   if (run.length > 0) yield run;
 }
 
+function groupKeysBySource(records) {
+  const keysBySource = new Map();
+  for (const record of records) {
+    if (!keysBySource.has(record.sourceName)) keysBySource.set(record.sourceName, new Set());
+    keysBySource.get(record.sourceName).add(getSourceKey(record));
+  }
+  return keysBySource;
+}
+
 /** Imports as many of the leading `rows` as fit in one transaction. */
-function importLeadingRows(database, rows, now) {
+function importLeadingRows(database, rows, { now, runKeysBySource }) {
   const keys = rows.map(({ key }) => key);
   return runIndexTransaction(
     database,
@@ -36,7 +46,10 @@ function importLeadingRows(database, rows, now) {
     (transaction, placeIndex, townIndex) => {
       const batchRows = rows.slice(0, countKeysPerTransaction(placeIndex, keys));
       const records = batchRows.map(({ record }) => record);
-      return importBatch({ transaction, placeIndex, townIndex, now: now() }, records);
+      return importBatch(
+        { transaction, placeIndex, townIndex, now: now(), runKeysBySource },
+        records,
+      );
     },
   );
 }
@@ -50,11 +63,12 @@ async function importRun(database, records, { now, onBatch }) {
   const rows = records
     .map((record, inputIndex) => ({ record, inputIndex, key: createSpatialKey(record) }))
     .sort((first, second) => compareKeys(first.key, second.key));
+  const runKeysBySource = groupKeysBySource(records);
   const results = new Array(rows.length);
   const nameChanges = new Map();
   for (let start = 0; start < rows.length;) {
     const nextRows = rows.slice(start, start + MAX_BATCH_SIZE);
-    const batch = await importLeadingRows(database, nextRows, now);
+    const batch = await importLeadingRows(database, nextRows, { now, runKeysBySource });
     batch.results.forEach((result, index) => {
       results[nextRows[index].inputIndex] = result;
     });

@@ -33,9 +33,10 @@ function selectAlternateNames(place, candidateNames) {
  * a later source, the category and a name that comes with its translations.
  */
 function selectKeptFields(place, record, isFirstSource) {
-  const { name, category, lat, lon, description } = place;
+  const { name, category, lat, lon, durationMin, trailPreview } = place;
   if (place.source === 'user') {
-    return omitNullishFields({ name, category, lat, lon, description: description || undefined });
+    const description = place.description || undefined;
+    return omitNullishFields({ name, category, lat, lon, description, durationMin, trailPreview });
   }
   if (isFirstSource) return {};
   return {

@@ -117,6 +117,29 @@ describe('importPlaces', () => {
     expect((await importRecord(record)).outcome).toBe('created');
   });
 
+  describe('with records that have no id', () => {
+    const BEACH = {
+      sourceName: 'beaches',
+      name: 'Plage du Goh',
+      category: 'beach',
+      lat: 47.5,
+      lon: -2.8,
+    };
+
+    test('keeps two similar neighbours of one file apart', async () => {
+      const neighbour = { ...BEACH, name: 'Petite plage du Goh', lat: 47.5005 };
+      expect((await importPlaces(database, [BEACH, neighbour])).counts.created).toBe(2);
+    });
+
+    test('updates the place of a row whose position was corrected', async () => {
+      const { placeId } = await importRecord(BEACH);
+      expect(await importRecord({ ...BEACH, lat: 47.502 })).toEqual({
+        placeId,
+        outcome: 'updated',
+      });
+    });
+  });
+
   test('follows a merged record by its source id after it moves', async () => {
     const { placeId } = await importRecord(RECORD);
     await importRecord(OTHER_RECORD);
@@ -144,6 +167,15 @@ describe('importPlaces', () => {
     await runCatalogueTransaction(database, (catalogue) => catalogue.createPlace('id', SUBMISSION));
     await importRecord({ ...RECORD, name: 'Suscinio' });
     expect(await readPlace('id')).toMatchObject({ ...SUBMISSION, popularity: 30 });
+  });
+
+  test('keeps the track of a submitted trail', async () => {
+    const trail = { category: 'trail', durationMin: 60, trailPreview: { distanceKm: 4 } };
+    await runCatalogueTransaction(database, (catalogue) =>
+      catalogue.createPlace('id', { ...SUBMISSION, ...trail }),
+    );
+    await importRecord({ ...RECORD, ...trail, durationMin: 300, trailPreview: { distanceKm: 20 } });
+    expect(await readPlace('id')).toMatchObject({ ...trail, popularity: 30 });
   });
 
   test('keeps a translated name when a later source has no translations', async () => {
