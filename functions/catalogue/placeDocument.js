@@ -7,6 +7,10 @@ export function getPlaceReference(database, placeId) {
   return database.collection(PLACE_COLLECTION).doc(placeId);
 }
 
+export function getTrailReference(database, placeId) {
+  return database.collection('trails').doc(placeId);
+}
+
 /** Returns the place in a document snapshot, with its id, or undefined if it does not exist. */
 export function toPlace(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : undefined;

@@ -1,5 +1,6 @@
 // What Publish and Reject do to each type of item, in a catalogue transaction.
 import { toPlaceSummary } from '@embellie/domain/search/placeSummary';
+import { getTrailReference } from '../catalogue/placeDocument.js';
 import { getStatusFields } from '../community/voteTally.js';
 import { createRefusal } from '../shared/createRefusal.js';
 import {
@@ -34,6 +35,8 @@ async function rejectPlace(context, placeId, rejection) {
   const submission = await transaction.get(getSubmissionReference(database, placeId));
   await catalogue.updatePlace(placeId, { status: 'rejected' });
   if (submission.exists) await rejectSubmission(context, submission.data(), rejection);
+  // Anyone can read a trail document, and a track can reveal where its author lives.
+  transaction.delete(getTrailReference(database, placeId));
 }
 
 export async function rejectItem(context, item, { targetType, note }) {

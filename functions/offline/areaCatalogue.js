@@ -9,7 +9,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import { TOWN_INDEX } from '../catalogue/indexNames.js';
 import { queryIndexes } from '../catalogue/indexReader.js';
-import { getPlaceReference, toPlace } from '../catalogue/placeDocument.js';
+import { getPlaceReference, getTrailReference, toPlace } from '../catalogue/placeDocument.js';
 import { listPlacesInBounds } from '../catalogue/placeQueries.js';
 import { listItemsNearBounds } from '../catalogue/spatialIndex.js';
 import { MAX_AREA_PLACE_COUNT } from './limits.js';
@@ -42,7 +42,7 @@ export async function readPlaceFiles(database, summaries, summariesName) {
   const placeReferences = summaries.map(({ id }) => getPlaceReference(database, id));
   const trailReferences = summaries
     .filter(({ category }) => category === 'trail')
-    .map(({ id }) => database.collection('trails').doc(id));
+    .map(({ id }) => getTrailReference(database, id));
   const [places, trails] = await Promise.all([
     readDocuments(database, placeReferences),
     readDocuments(database, trailReferences),

@@ -1,5 +1,6 @@
 // Each function runs in a catalogue transaction, and takes `{ database, now, catalogue,
 // transaction }`. It finishes its reads before its first write.
+import { getTrailReference } from '../catalogue/placeDocument.js';
 import { getQueueReference } from '../moderation/queue.js';
 import { getPhotoStatusFields } from '../photos/photoStore.js';
 import { buildSubmittedPlace } from './buildSubmittedPlace.js';
@@ -51,7 +52,7 @@ export async function publishSubmission(context, submission, { place, trail, pho
   const { placeId } = submission;
   await catalogue.createPlace(placeId, { ...place, thumbnailId: photos[0].id });
   if (trail) {
-    transaction.set(database.doc(`trails/${placeId}`), { ...trail, placeId, source: 'user' });
+    transaction.set(getTrailReference(database, placeId), { ...trail, placeId, source: 'user' });
   }
   const publishedAt = now();
   photos.forEach(({ ref }, index) => {

@@ -1,19 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import { importPlaces } from '../../functions/catalogue/importPlaces.js';
+import { getPlaceReference, getTrailReference } from '../../functions/catalogue/placeDocument.js';
 
 // Thirty of the largest tracks stay under the 10 MiB limit of one commit.
 const TRAILS_PER_BATCH = 30;
 
-/** Skips a trail whose place shows the track of another source that was imported later. */
+/** Skips a trail whose place shows the track of a user, or of a source that was imported later. */
 async function writeTrailBatch(database, entries) {
   const placeSnapshots = await database.getAll(
-    ...entries.map(({ placeId }) => database.doc(`places/${placeId}`)),
+    ...entries.map(({ placeId }) => getPlaceReference(database, placeId)),
     { fieldMask: ['trailPreview'] },
   );
   const batch = database.batch();
   entries.forEach(({ placeId, place, trail }, index) => {
     if (!isDeepStrictEqual(placeSnapshots[index].get('trailPreview'), place.trailPreview)) return;
-    batch.set(database.doc(`trails/${placeId}`), { ...trail, placeId, source: place.sourceName });
+    batch.set(getTrailReference(database, placeId), {
+      ...trail,
+      placeId,
+      source: place.sourceName,
+    });
   });
   await batch.commit();
 }

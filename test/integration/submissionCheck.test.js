@@ -1,4 +1,6 @@
 import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
+import { getQueueReference } from '../../functions/moderation/queue.js';
+import { resolveQueueEntry } from '../../functions/moderation/resolveQueueEntry.js';
 import { deleteExpiredPhotos } from '../../functions/photos/photoStore.js';
 import { requestVerdict } from '../../functions/submissions/aiCheck.js';
 import { checkSubmission, retryDueChecks } from '../../functions/submissions/checkSubmission.js';
@@ -114,6 +116,20 @@ test('a trail with a track gets its figures', async () => {
   const placeId = await submitAndCheck({ category: 'trail', segments });
   expect((await readStored(`trails/${placeId}`)).ascentM).toBe(40);
   expect((await readStored(`places/${placeId}`)).trailPreview.ascentM).toBe(40);
+});
+
+test('a trail that a moderator rejects loses its track', async () => {
+  const segments = [createNorthwardSegment([1000, 1010])];
+  const targetId = await submitAndCheck({ category: 'trail', segments });
+  const target = { targetType: 'place', targetId };
+  await getQueueReference(context.database, target).set(target);
+  await resolveQueueEntry(context, {
+    ...target,
+    moderatorId: 'moderator',
+    action: 'reject',
+    note: '',
+  });
+  expect(await countStored('trails')).toBe(0);
 });
 
 test.each(['not JSON', '[]', '[{"polyline":"??","elevations":"x"}]'])(
