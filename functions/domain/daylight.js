@@ -1,8 +1,7 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getTimes } from 'suncalc';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const START_STEP_MS = 5 * MINUTE_MS;
+const START_STEP_MS = 5 * millisecondsInMinute;
 
 /**
  * Finds the latest start, rounded down to 5 minutes, of a walk that must end before sunset at
@@ -11,11 +10,12 @@ const START_STEP_MS = 5 * MINUTE_MS;
  * @returns `{ latestStart, sunset }`, or null when the walk is longer than the daylight.
  */
 export function findLatestStart({ coordinate, durationMin, now }) {
-  for (const instant of [now, now + DAY_MS]) {
+  for (const instant of [now, now + millisecondsInDay]) {
     const { sunrise, sunset } = getTimes(new Date(instant), coordinate.lat, coordinate.lon);
     if (!sunrise || !sunset) return null;
     const latestStart =
-      Math.floor((sunset.getTime() - durationMin * MINUTE_MS) / START_STEP_MS) * START_STEP_MS;
+      Math.floor((sunset.getTime() - durationMin * millisecondsInMinute) / START_STEP_MS) *
+      START_STEP_MS;
     if (latestStart < sunrise.getTime()) return null;
     if (latestStart >= now) return { latestStart, sunset: sunset.getTime() };
   }

@@ -1,6 +1,6 @@
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import { strFromU8 } from 'fflate';
-import { roundTo } from './track.js';
+import { MAX_ELEVATION_M, roundTo } from './track.js';
 import { removeOutliers } from './trackOutliers.js';
 
 export const MAX_GPX_BYTES = 30_000_000;
@@ -10,7 +10,6 @@ export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 // Receivers write values such as -32768 or 9999 when they have no altitude.
 const MIN_ELEVATION_M = -500;
-const MAX_ELEVATION_M = 9000;
 const DECLARATION_BYTES = 200;
 const SINGLE_BYTE_DECLARATION =
   /^\s*<\?xml[^>]*encoding=["'](iso-8859-1|latin-?1|windows-1252)["']/i;

@@ -6,6 +6,8 @@ const COORDINATE_PRECISION = 6;
 // Keeps a stored track near 250 KB, well within one Firestore document and one storage row.
 const MAX_STORED_POINT_COUNT = 20_000;
 
+export const MAX_ELEVATION_M = 9000;
+
 export function roundTo(value, decimalCount) {
   return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
 }

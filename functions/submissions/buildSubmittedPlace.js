@@ -1,11 +1,10 @@
 import { computePopularityBonus } from '@embellie/domain/community/reviews';
 import { decodeSubmissionTrack } from '@embellie/domain/community/submissions';
-import { listCumulativeDistances } from '@embellie/domain/track';
+import { listCumulativeDistances, MAX_ELEVATION_M } from '@embellie/domain/track';
 import { buildTrail, buildTrailPlaceFields } from '@embellie/domain/trail';
 
 // Slopes are measured every 100 m, so the work grows with the distance, not with the point count.
 const MAX_TRACK_DISTANCE_M = 5_000_000;
-const MAX_ELEVATION_M = 9000;
 
 function isValidPoint({ lat, lon, ele }) {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Math.abs(ele) <= MAX_ELEVATION_M;

@@ -3,6 +3,7 @@ import { scoreClimateMonths } from '@embellie/domain/climate';
 import { documentIdSchema, latitudeSchema, longitudeSchema } from '@embellie/domain/schemas';
 import { HttpsError } from 'firebase-functions/https';
 import { object, string } from 'yup';
+import { getPlaceReference } from '../catalogue/placeDocument.js';
 import { getDatabase } from '../shared/firestore.js';
 import { getCaller, getClimateService } from './services.js';
 
@@ -23,7 +24,7 @@ export const requestSchema = object({
 });
 
 async function readPublishedPlace(placeId) {
-  const place = (await getDatabase().collection('places').doc(placeId).get()).data();
+  const place = (await getPlaceReference(getDatabase(), placeId).get()).data();
   if (place?.status !== 'published') {
     throw new HttpsError('not-found', `No published place has placeId '${placeId}'.`);
   }

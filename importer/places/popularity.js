@@ -1,4 +1,5 @@
-const MAX_POPULARITY = 100;
+import { clampPopularity } from '@embellie/domain/popularity';
+
 const BASE_POPULARITY = 5;
 // People travel to these even where nobody has written about them.
 const DESTINATION_BASE_POPULARITY = 8;
@@ -31,7 +32,7 @@ function addRenown(basePopularity, tags) {
     (tags.tourism === 'attraction' ? ATTRACTION_POINTS : 0) +
     computeHeritagePoints(tags) +
     POINTS_PER_SQUARE_ROOT_OF_TRANSLATIONS * Math.sqrt(countTranslations(tags));
-  return Math.min(MAX_POPULARITY, Math.round(basePopularity + points));
+  return clampPopularity(basePopularity + points);
 }
 
 /** Rates a place from 1 to 100 by its OSM tags. docs/openstreetmap-import.md gives the formula. */

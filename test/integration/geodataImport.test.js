@@ -8,8 +8,8 @@ import { updatePlace } from '../../functions/catalogue/catalogueTransaction.js';
 import { activateDataset, readActiveDataset } from '../../functions/datasets/activeDataset.js';
 import { createFirestoreCellStore } from '../../functions/datasets/firestoreCellStore.js';
 import { importGeodataFiles } from '../../importer/osm/importGeodataFiles.js';
-import { createIsolatedDatabase } from '../support/createIsolatedDatabase.js';
 import { writeHgtFile } from '../support/hgtFiles.js';
+import { openIsolatedDatabase } from '../support/openIsolatedDatabase.js';
 import { createNorthwardSegment } from '../support/tracks.js';
 
 const SILENT_PROGRESS = { start() {}, update() {}, stop() {} };
@@ -19,7 +19,7 @@ let directory;
 let clockMs;
 
 beforeEach(async () => {
-  database = createIsolatedDatabase();
+  database = openIsolatedDatabase();
   directory = await mkdtemp(join(tmpdir(), 'embellie-test-'));
   clockMs = Date.parse('2027-06-01T00:00Z');
 });
