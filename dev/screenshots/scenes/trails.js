@@ -21,7 +21,9 @@ async function openTrailDetail({ open, pressText, t }, placeId) {
 }
 
 async function dragProfile({ page }) {
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  const profile = page.getByRole('slider');
+  await profile.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+  const { x, y, width, height } = await profile.boundingBox();
   await page.mouse.move(x + width * 0.2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width * 0.4, y + height / 2, { steps: 8 });
