@@ -30,8 +30,9 @@ const placePackSchema = object({
   endId: string().required().max(200),
 });
 
-function splitList(value) {
-  return typeof value === 'string' ? value.split(',') : value;
+/** A parameter that is not a string is left for the schema to refuse. */
+function splitList(value, parseElement = String) {
+  return typeof value === 'string' ? value.split(',').map(parseElement) : value;
 }
 
 async function readTilePack(query) {
@@ -52,7 +53,7 @@ async function readGraphPack(query) {
 }
 
 function readPlacePack(query) {
-  const bounds = String(query.bounds).split(',').map(parseFloat);
+  const bounds = splitList(query.bounds, parseFloat);
   return areaService.readCatalogueFiles(parseRequest(placePackSchema, { ...query, bounds }));
 }
 

@@ -19,6 +19,7 @@ export const boundsSchema = tuple([
       `most ${MAX_AREA_SIDE_KM} km`,
     (bounds) =>
       Array.isArray(bounds) &&
+      bounds.every(Number.isFinite) &&
       isOrdered(bounds) &&
       isAreaWithinLimits({ bounds, detailLevel: DETAIL_LEVELS[0] }),
   );

@@ -10,11 +10,11 @@ import { countDailyUse, createLimitRefusal } from '../community/dailyUsage.js';
 import { createRefusal } from '../shared/createRefusal.js';
 import { getDatabase } from '../shared/firestore.js';
 import { getPhotoReference, getPublicPhotoUrl, writePhoto } from './photoStore.js';
-import { ImageError, processImage } from './processImage.js';
+import { assertImageSize, ImageError, processImage } from './processImage.js';
 
 const DATA_URL_PREFIX = /^data:[\w/+.-]{0,50};base64,/;
 
-// The platform limits a request to 32 MB, and processImage refuses an image over its own limit.
+// `assertEncodedSize` limits imageBase64, with a reason that the app can word.
 export const requestSchema = object({
   placeId: documentIdSchema.required(),
   imageBase64: string().required(),
@@ -22,13 +22,14 @@ export const requestSchema = object({
   photoId: documentIdSchema,
 });
 
-async function decodeImage(imageBase64) {
-  try {
-    return await processImage(Buffer.from(imageBase64.replace(DATA_URL_PREFIX, ''), 'base64'));
-  } catch (error) {
-    if (!(error instanceof ImageError)) throw error;
-    throw createRefusal('invalid-argument', error.reason, `imageBase64: ${error.message}`);
-  }
+function throwImageRefusal(error) {
+  if (!(error instanceof ImageError)) throw error;
+  throw createRefusal('invalid-argument', error.reason, `imageBase64: ${error.message}`);
+}
+
+/** Computes the size from the length of `base64`, without decoding it. */
+async function assertEncodedSize(base64) {
+  assertImageSize(Buffer.byteLength(base64, 'base64'));
 }
 
 /** Returns the fields that say what the photo is for. An unknown place is a future submission. */
@@ -60,6 +61,8 @@ function isAlreadyStored(photo, { uid, placeId }) {
 
 export async function handleRequest(parameters, { auth }) {
   const { placeId, imageBase64, photoId = randomUUID() } = parameters;
+  const base64 = imageBase64.replace(DATA_URL_PREFIX, '');
+  await assertEncodedSize(base64).catch(throwImageRefusal);
   const database = getDatabase();
   const context = { database, now: Date.now };
   const { uid, displayName } = await requireContributor(database, auth);
@@ -71,7 +74,7 @@ export async function handleRequest(parameters, { auth }) {
   if (!(await countDailyUse(context, { uid, kind: 'photo', useId: randomUUID() }))) {
     throw createLimitRefusal('photo');
   }
-  const image = await decodeImage(imageBase64);
+  const image = await processImage(Buffer.from(base64, 'base64')).catch(throwImageRefusal);
   // The account can have been banned or deleted while the image was processed.
   await requireContributor(database, auth);
   await database.runTransaction(async (transaction) => {

@@ -13,6 +13,6 @@ import { parseRequest } from './parseRequest.js';
 export function defineCallable(options, loadModule) {
   return onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
     const { requestSchema, handleRequest } = await loadModule();
-    return handleRequest(parseRequest(requestSchema, request.data), request);
+    return handleRequest(parseRequest(requestSchema, request.data ?? {}), request);
   });
 }
