@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { PLACE_INDEX, PLACE_NAME_INDEX, TOWN_INDEX } from './indexNames.js';
 import { runIndexTransaction, writeIndexChanges } from './indexWriter.js';
-import { locatePlace } from './locatePlace.js';
 import {
   createEmptyPlace,
   finalizePlace,
@@ -59,6 +58,8 @@ function createCatalogue({ buffer, placeIndex, townIndex, now }) {
     async createPlace(placeId, fields) {
       if (await buffer.getPlace(placeId)) throw new Error(`Place ${placeId} already exists`);
       const place = { ...createEmptyPlace(placeId, now()), ...fields };
+      // It loads the country borders, which the functions that only update places never use.
+      const { locatePlace } = await import('./locatePlace.js');
       return buffer.setPlace(await locatePlace(townIndex, place));
     },
     async updatePlace(placeId, changes) {

@@ -33,6 +33,7 @@ export const runCommunityJobs = onSchedule(
     region: FUNCTIONS_REGION,
     memory: '512MiB',
     timeoutSeconds: 540,
+    concurrency: 1,
     maxInstances: 1,
     secrets: ['AI_API_KEY'],
   },

@@ -1,6 +1,8 @@
 import { FUNCTIONS_REGION } from '@embellie/domain/region';
 import { getDatabase } from './firestore.js';
 
+const DEFAULT_LIMITS = { memory: '256MiB', concurrency: 10, maxInstances: 10 };
+
 /**
  * Declares a Firestore trigger. Events can repeat and arrive out of order, and a failed one is
  * retried, so a handler derives its writes from the stored documents.
@@ -11,7 +13,7 @@ import { getDatabase } from './firestore.js';
  */
 export function defineTrigger(onEvent, options, loadModule) {
   return onEvent(
-    { region: FUNCTIONS_REGION, retry: true, concurrency: 10, maxInstances: 10, ...options },
+    { region: FUNCTIONS_REGION, retry: true, ...DEFAULT_LIMITS, ...options },
     async ({ data }) => (await loadModule()).handleEvent(getDatabase(), data),
   );
 }
