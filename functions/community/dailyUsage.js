@@ -8,6 +8,8 @@ import { getDeletionReference } from '../accounts/deletionRecord.js';
 import { createRefusal } from '../shared/createRefusal.js';
 
 const KEY_LENGTH = 12;
+// A TTL policy deletes the counters once their day is over.
+const RETENTION_MS = 24 * 60 * 60 * 1000;
 
 export function getUsageReference(database, uid) {
   return database.collection('dailyUsage').doc(uid);
@@ -32,7 +34,8 @@ export function countDailyUse({ database, now }, { uid, kind, useId }) {
     const keys = usage[kind] ?? [];
     if (deletion.exists || keys.includes(key)) return true;
     if (hasReachedDailyLimit(usage, kind, now())) return false;
-    transaction.set(reference, { ...usage, [kind]: [...keys, key] });
+    const expiresAt = new Date(now() + RETENTION_MS);
+    transaction.set(reference, { ...usage, [kind]: [...keys, key], expiresAt });
     return true;
   });
 }
