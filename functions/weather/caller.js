@@ -1,9 +1,10 @@
-const IPV6_PREFIX_GROUP_COUNT = 4;
+const IPV6_PREFIX_GROUP_COUNT = 3;
 
-/** Reduces an IPv6 address to its /64 prefix, since one subscriber holds every address in it. */
+/** Reduces an IPv6 address to its /48 prefix, since one subscriber can hold all of it. */
 function toSubscriberAddress(address) {
   if (address.includes('.')) return address;
-  return address.split('::')[0].split(':').slice(0, IPV6_PREFIX_GROUP_COUNT).join(':');
+  const leadingGroups = address.split('::')[0].split(':');
+  return [...leadingGroups, '0', '0'].slice(0, IPV6_PREFIX_GROUP_COUNT).join(':');
 }
 
 /** Returns the `{ uid, address }` that a callable request's upstream calls are charged to. */

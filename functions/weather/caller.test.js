@@ -16,7 +16,11 @@ describe('getCaller', () => {
     expect(getCaller(createRequest('198.51.100.1, 192.0.2.7')).address).toBe('192.0.2.7');
   });
 
-  it('treats the addresses of one IPv6 /64 as one', () => {
-    expect(getCaller(createRequest('2001:db8:1:2:a:b:c:d')).address).toBe('2001:db8:1:2');
+  it('treats the addresses of one IPv6 /48 as one', () => {
+    expect(getCaller(createRequest('2001:db8:1:2:a:b:c:d')).address).toBe('2001:db8:1');
+  });
+
+  it('expands the zero groups of an IPv6 prefix', () => {
+    expect(getCaller(createRequest('2001:db8::1')).address).toBe('2001:db8:0');
   });
 });
