@@ -53,8 +53,10 @@ export function findCellPosition(index, key) {
 
 function listCellsOfPrefix(index, prefix, maxCellCount) {
   const firstPosition = findCellPosition(index, prefix);
-  const endPosition = findCellPosition(index, prefix + PREFIX_END) + 1;
-  return index.cells.slice(firstPosition, Math.min(endPosition, firstPosition + maxCellCount));
+  let cellCount = 1;
+  const hasNextCell = () => index.cells[firstPosition + cellCount]?.startKey.startsWith(prefix);
+  while (cellCount < maxCellCount && hasNextCell()) cellCount += 1;
+  return index.cells.slice(firstPosition, firstPosition + cellCount);
 }
 
 async function readContentsByCell(database, cells) {
@@ -63,8 +65,10 @@ async function readContentsByCell(database, cells) {
 }
 
 function sliceValues({ keys, values }, prefix) {
-  const endKey = prefix + PREFIX_END;
   const start = findPartitionPoint(keys, (key) => key < prefix);
+  // A typo lookup tries over a thousand prefixes, and nearly all of them have no key.
+  if (!keys[start]?.startsWith(prefix)) return [];
+  const endKey = prefix + PREFIX_END;
   const end = findPartitionPoint(keys, (key) => key < endKey);
   return values.slice(start, end);
 }
@@ -82,11 +86,13 @@ export async function listValues(index, prefixes, maxValueCount = Infinity) {
   const maxCellCount = maxValueCount === Infinity ? Infinity : 2;
   const cellLists = prefixes.map((prefix) => listCellsOfPrefix(index, prefix, maxCellCount));
   const contentsByCell = await readContentsByCell(index.database, concatArrays(cellLists));
-  const valueLists = prefixes.map((prefix, prefixIndex) => {
-    const slices = cellLists[prefixIndex].map((cell) =>
-      sliceValues(contentsByCell.get(cell), prefix),
-    );
-    return concatArrays(slices).slice(0, maxValueCount);
+  const values = [];
+  prefixes.forEach((prefix, prefixIndex) => {
+    const maxLength = values.length + maxValueCount;
+    for (const cell of cellLists[prefixIndex]) {
+      const cellValues = sliceValues(contentsByCell.get(cell), prefix);
+      for (const value of cellValues) if (values.length < maxLength) values.push(value);
+    }
   });
-  return concatArrays(valueLists);
+  return values;
 }

@@ -84,10 +84,18 @@ function hasRequiredLetters(query, letterMask, allowsTypo) {
   return missingMask === 0 || (allowsTypo && hasSingleBit);
 }
 
+/** A second cheap test: a match contains the most selective word or, with a typo, half of it. */
+function hasSelectiveTerm({ terms: [term] }, allLetters, allowsTypo) {
+  if (!term || term.synonyms.length > 0) return true;
+  if (!allowsTypo) return allLetters.includes(term.word);
+  return allLetters.includes(term.wordHalves[0]) || allLetters.includes(term.wordHalves[1]);
+}
+
 /** Returns how well the best name of `item` matches `query`, from 0 (no match) to 1. */
 function scoreItem(query, item, allowsTypo) {
-  const { names, letterMask } = getSearchData(item);
+  const { names, allLetters, letterMask } = getSearchData(item);
   if (!hasRequiredLetters(query, letterMask, allowsTypo)) return 0;
+  if (!hasSelectiveTerm(query, allLetters, allowsTypo)) return 0;
   let bestScore = 0;
   for (const name of names) {
     const score = scoreName(query, name, item.category, allowsTypo);

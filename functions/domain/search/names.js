@@ -37,8 +37,8 @@ export function computeLetterMask(text) {
 }
 
 /**
- * Returns the parsed `names` of `item` and the `letterMask` of them all. The result is memoised,
- * so `item` must not change.
+ * Returns the parsed `names` of `item`, with `allLetters` and the `letterMask` of them all. The
+ * result is memoised, so `item` must not change.
  */
 export function getSearchData(item) {
   let searchData = searchDataByItem.get(item);
@@ -47,8 +47,8 @@ export function getSearchData(item) {
       ...listPrimaryNames(item).map((name) => parseName(name)),
       ...(item.alternateNames ?? []).map((name) => parseName(name, true)),
     ];
-    const letterMask = computeLetterMask(names.map(({ letters }) => letters).join(''));
-    searchData = { names, letterMask };
+    const allLetters = names.map(({ letters }) => letters).join('');
+    searchData = { names, allLetters, letterMask: computeLetterMask(allLetters) };
     searchDataByItem.set(item, searchData);
   }
   return searchData;
