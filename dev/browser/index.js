@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { TextInput } from 'react-native';
 import { App } from '../../src/App.js';
 import { locale } from '../../src/platform/locale.js';
 import { speech } from '../../src/platform/speech.js';
@@ -49,6 +50,9 @@ services.map = observeGuidanceLines(services.map, simulator);
 
 // Lets the console and the screenshot scenes drive the stand-ins.
 window.embellieServices = services;
+
+// A text field in a bottom sheet calls this method, which react-native-web has under its old name.
+TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 
 registerRootComponent(() => (
   <>
