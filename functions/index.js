@@ -4,7 +4,7 @@ export { getClimate, getForecast } from './weather/index.js';
 export { cleanUpDeletedTrip } from './trips/index.js';
 export { findRoute, measureRouteLegs } from './routing/index.js';
 export { listTripCandidates, searchPlaces, searchTowns } from './search/index.js';
-export { getAreaManifest, getOfflinePack } from './offline/index.js';
+export { checkConnection, getAreaManifest, getOfflinePack } from './offline/index.js';
 export { cleanUpDeletedPhoto, getPhoto, uploadPhoto } from './photos/index.js';
 export { precheckSubmission, processSubmission } from './submissions/index.js';
 export {

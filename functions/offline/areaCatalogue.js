@@ -56,10 +56,23 @@ export async function readPlaceFiles(database, summaries, summariesName) {
   ];
 }
 
-export async function readTownsFile(database, bounds) {
+async function listAreaTowns(database, bounds) {
   const nearbyTowns = await queryIndexes(database, [TOWN_INDEX], (townIndex) =>
     listItemsNearBounds(townIndex, bounds),
   );
-  const towns = nearbyTowns.filter((town) => isInBounds(town, bounds));
-  return { name: TOWNS_FILE_NAME, bytes: encodeJson(towns) };
+  return nearbyTowns.filter((town) => isInBounds(town, bounds));
+}
+
+export async function readTownsFile(database, bounds) {
+  return { name: TOWNS_FILE_NAME, bytes: encodeJson(await listAreaTowns(database, bounds)) };
+}
+
+/** Returns the `{ name, names }` of the largest town, else of the most popular place, else null. */
+export async function findLandmark(database, bounds, summaries) {
+  const towns = await listAreaTowns(database, bounds);
+  const [landmark] = [
+    ...towns.toSorted((first, second) => second.population - first.population),
+    ...summaries.toSorted((first, second) => second.popularity - first.popularity),
+  ];
+  return landmark ? { name: landmark.name, names: landmark.names ?? null } : null;
 }

@@ -9,7 +9,7 @@ import { formatTileKey } from '@embellie/domain/tiles';
 import pLimit from 'p-limit';
 import { createCellReader } from '../datasets/cellReader.js';
 import { GRAPH_LAYER } from '../routing/graphSource.js';
-import { listAreaPlaces, readPlaceFiles, readTownsFile } from './areaCatalogue.js';
+import { findLandmark, listAreaPlaces, readPlaceFiles, readTownsFile } from './areaCatalogue.js';
 import { estimateTotal } from './estimateTotal.js';
 import { MAX_PACK_GRAPH_CELL_COUNT, PLACES_PER_PACK } from './limits.js';
 
@@ -104,6 +104,7 @@ export function createAreaService({ database, cellStore, tileRenderer }) {
     );
     return {
       datasetVersion: version,
+      landmark: await findLandmark(database, area.bounds, summaries),
       tileCount: tiles.length,
       placeCount: summaries.length,
       trailCount: summaries.filter(({ category }) => category === 'trail').length,

@@ -1,9 +1,6 @@
-import { computeDistanceKm } from '@embellie/domain/geo';
-import { getLocalizedName } from '@embellie/domain/languages';
 import { coordinateSchema, languageSchema } from '@embellie/domain/schemas';
-import { selectFirstHits } from '@embellie/domain/search/paging';
 import { parseQuery, removeAddressParts } from '@embellie/domain/search/query';
-import { computeTownRelevance } from '@embellie/domain/search/ranking';
+import { rankTownMatches } from '@embellie/domain/search/townSearch';
 import { object } from 'yup';
 import { TOWN_NAME_INDEX } from '../catalogue/indexNames.js';
 import { queryIndexes } from '../catalogue/indexReader.js';
@@ -12,25 +9,11 @@ import { isProminentTown } from '../catalogue/townEntries.js';
 import { getDatabase } from '../shared/firestore.js';
 import { querySchema } from './schemas.js';
 
-const MAX_TOWN_COUNT = 10;
-
 export const requestSchema = object({
   query: querySchema.required(),
   biasPosition: coordinateSchema,
   language: languageSchema,
 });
-
-function toTownHit({ item, matchScore }, biasPosition) {
-  const distanceKm = biasPosition ? computeDistanceKm(biasPosition, item) : Infinity;
-  const relevance = computeTownRelevance({ matchScore, population: item.population, distanceKm });
-  return { item, sortValue: -relevance };
-}
-
-function toTownResult(town, language) {
-  const { id, country, lat, lon } = town;
-  const region = town.regionNames?.[language] ?? town.region;
-  return { id, name: getLocalizedName(town, language), region, country, lat, lon };
-}
 
 /** The whole text comes first, because "Frankfurt (Oder)" is a name and not an address. */
 async function findTownMatches(index, text) {
@@ -48,10 +31,7 @@ export async function findTowns(database, { query, biasPosition, language }) {
   const matches = await queryIndexes(database, [TOWN_NAME_INDEX], (index) =>
     findTownMatches(index, query),
   );
-  const hits = matches.map((match) => toTownHit(match, biasPosition));
-  return {
-    towns: selectFirstHits(hits, MAX_TOWN_COUNT).map(({ item }) => toTownResult(item, language)),
-  };
+  return { towns: rankTownMatches(matches, { biasPosition, language }) };
 }
 
 export function handleRequest(parameters) {

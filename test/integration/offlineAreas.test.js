@@ -36,6 +36,10 @@ describe('an area', () => {
     expect(manifest).toMatchObject({ placeCount: 2, trailCount: 1 });
   });
 
+  test('names its largest town as its landmark', () => {
+    expect(manifest.landmark.name).toBe('Lerwick');
+  });
+
   test('holds the summaries of the places inside it only', () => {
     const names = readJson('summaries/-.json').map(({ name }) => name);
     expect(names.sort()).toEqual(['Sands of Sound', 'The Knab']);
