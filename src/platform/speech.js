@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 
 export const speech = {
-  /** Queues `text` after any utterance in progress. */
-  speak: (text, language) => Speech.speak(text, { language }),
+  /** Queues `text`. iOS gives it a separate audio session, which lowers other apps' audio. */
+  speak: (text, language) => Speech.speak(text, { language, useApplicationAudioSession: false }),
   stop: () => Speech.stop(),
 };

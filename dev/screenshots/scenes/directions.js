@@ -39,9 +39,19 @@ async function planDrive({ lat, lon }) {
   return getFixBefore;
 }
 
+/** Adds a wait to `preview.capture`: tiles load only once the camera's animation has ended. */
+const createMapCapture =
+  ({ capture, waitUntilIdle }) =>
+  async (name) => {
+    await waitUntilIdle();
+    await waitUntilIdle();
+    await capture(name);
+  };
+
 export const scenes = {
   async drive(preview) {
-    const { capture, moveTo, pressButton, t } = preview;
+    const { moveTo, pressButton, t } = preview;
+    const capture = createMapCapture(preview);
     const getFixBefore = await planDrive(await openDirections(preview, CASTLE));
     await capture('preview');
     await pressButton(t('directions.start'));
@@ -65,7 +75,8 @@ export const scenes = {
   },
 
   async finalWalk(preview) {
-    const { capture, moveTo, pressButton, t } = preview;
+    const { moveTo, pressButton, t } = preview;
+    const capture = createMapCapture(preview);
     const getFixBefore = await planDrive(await openDirections(preview, WATERFALL));
     await capture('final-walk-preview');
     await pressButton(t('directions.start'));
@@ -106,7 +117,8 @@ export const scenes = {
   },
 
   async trail(preview) {
-    const { capture, moveTo, pressButton, t } = preview;
+    const { moveTo, pressButton, t } = preview;
+    const capture = createMapCapture(preview);
     const { id } = await openPlace(preview, TRAIL);
     const { geometry } = (await getDatabase().doc(`trails/${id}`).get()).data();
     const fixes = listTravelFixes(decodeTrack(geometry).flat(), STEP_M);
@@ -119,9 +131,21 @@ export const scenes = {
     await capture('trail');
     await moveTo(offsetCoordinate(fix, fix.heading + 90, 130));
     await capture('trail-off-track');
-    await moveTo(fixes.at(-10));
+    await moveTo(fixes.at(-50));
     await moveTo(fixes.at(-1));
     await capture('trail-finished');
+  },
+
+  async simulator(preview) {
+    const { page, pressButton, t } = preview;
+    const { id } = await findDemoPlace(CASTLE);
+    await preview.open({ link: `embellie://place/${id}` });
+    await pressButton(t('directions.title'));
+    await pressButton(t('directions.start'));
+    await pressButton('Simulate travel');
+    await page.locator('[role=progressbar][aria-valuenow="3"]').waitFor();
+    await pressButton('Leave the route');
+    await createMapCapture(preview)('simulator');
   },
 
   async tripLegs(preview) {
@@ -131,6 +155,7 @@ export const scenes = {
     await preview.open();
     await preview.openTab(preview.t('trips.title'));
     await preview.pressText(trip.name);
+    await preview.page.getByRole('tab', { name: /\d/ }).nth(1).click();
     await preview.capture('trip-legs');
   },
 };

@@ -2,13 +2,21 @@ import { projectOntoLine } from '../routing/geometry.js';
 import { interpolateAt } from '../sortedSearch.js';
 import { computeDurationMin } from '../trail.js';
 import { createLine } from './line.js';
-import { ARRIVAL_DISTANCE_M, isPreciseFix, matchFix, START_MATCH } from './matching.js';
+import {
+  ARRIVAL_DISTANCE_M,
+  isPreciseFix,
+  isReversing,
+  matchFix,
+  START_MATCH,
+} from './matching.js';
 
 // Hysteresis: GPS noise around a threshold must not repeat an alert.
 const REJOIN_DISTANCE_M = 30;
 const RESUME_DISTANCE_M = 100;
 
-const START_PROGRESS = { match: START_MATCH, status: 'approaching' };
+const MAX_END_ZONE_M = 300;
+
+const START_PROGRESS = { match: START_MATCH, isReversed: false, status: 'approaching' };
 
 function listCumulativeAscents(segments) {
   let ascentM = 0;
@@ -21,13 +29,45 @@ function listCumulativeAscents(segments) {
   );
 }
 
-/** Prepares a result of `buildTrailProfile` for `computeTrailProgress`. */
-export function prepareTrail({ segments, hasElevation }) {
+function createCourse(segments, hasElevation) {
   const line = createLine(
     segments.flatMap(({ points }) => points),
     segments.flatMap(({ distances }) => distances),
   );
   return { line, ascentsM: hasElevation ? listCumulativeAscents(segments) : null };
+}
+
+const reverseArray = (values) => [...values].reverse();
+
+/** Prepares a result of `buildTrailProfile` for `computeTrailProgress`, in both directions. */
+export function prepareTrail({ segments, distanceM, hasElevation }) {
+  const reversedSegments = reverseArray(segments).map(({ points, distances, elevations }) => ({
+    points: reverseArray(points),
+    distances: reverseArray(distances).map((alongM) => distanceM - alongM),
+    elevations: elevations && reverseArray(elevations),
+  }));
+  return {
+    forward: createCourse(segments, hasElevation),
+    reversed: createCourse(reversedSegments, hasElevation),
+  };
+}
+
+const getCourse = (trail, isReversed) => (isReversed ? trail.reversed : trail.forward);
+
+/** The direction changes when the walker turns back, or sets out from the end of the course. */
+function matchCourse(trail, fix, previous) {
+  const { line } = getCourse(trail, previous.isReversed);
+  const match = matchFix(line, fix, previous.match);
+  const endZoneM = Math.min(MAX_END_ZONE_M, line.lengthM / 4);
+  const remainingM = line.lengthM - match.alongM;
+  const hasSetOut = previous.match.furthestM > endZoneM;
+  const shouldReverse = hasSetOut ? isReversing(match) : remainingM <= endZoneM;
+
+  if (!shouldReverse) return { match, isReversed: previous.isReversed };
+  return {
+    match: { ...match, alongM: remainingM, furthestM: remainingM },
+    isReversed: !previous.isReversed,
+  };
 }
 
 function computeStatus(match, remainingM, previousStatus) {
@@ -37,36 +77,42 @@ function computeStatus(match, remainingM, previousStatus) {
   return remainingM <= ARRIVAL_DISTANCE_M ? 'finished' : 'onTrack';
 }
 
-function computeRemainingAscentM({ line, ascentsM }, alongM) {
-  if (!ascentsM) return null;
-  return ascentsM.at(-1) - interpolateAt(line.distances, (index) => ascentsM[index], alongM);
+function computeRemainder({ line, ascentsM }, alongM) {
+  const remainingM = line.lengthM - alongM;
+  const remainingAscentM =
+    ascentsM && ascentsM.at(-1) - interpolateAt(line.distances, (index) => ascentsM[index], alongM);
+  const remainingMin = computeDurationMin({
+    distanceKm: remainingM / 1000,
+    ascentM: remainingAscentM ?? 0,
+  });
+  return { remainingM, remainingAscentM, remainingMin };
 }
 
 /**
  * Locates `fix` on a result of `prepareTrail`, continuing from the `previous` progress.
  *
- * @returns `{ match, status, remainingM, remainingAscentM, remainingMin, nearestPoint }`. `status`
- *   is `approaching` (not yet on the track), `onTrack`, `offTrack` or `finished`. `nearestPoint` is
- *   where to join the track, or null when there is no need to.
+ * @returns the remaining figures, and:
+ *   - `status`: `approaching` (not yet on the track), `onTrack`, `offTrack` or `finished`.
+ *   - `match`: the position on `line`, which is the track in the direction of travel.
+ *   - `profileM`: the same position as a distance from the trail's recorded start.
+ *   - `nearestPoint`: where to join the track, or null when there is no need to.
  */
 export function computeTrailProgress(trail, fix, previous = START_PROGRESS) {
-  const match = matchFix(trail.line, fix, previous.match);
-  const remainingM = trail.line.lengthM - match.alongM;
-  const remainingAscentM = computeRemainingAscentM(trail, match.alongM);
+  const { match, isReversed } = matchCourse(trail, fix, previous);
+  const course = getCourse(trail, isReversed);
+  const remainder = computeRemainder(course, match.alongM);
   const status = isPreciseFix(fix)
-    ? computeStatus(match, remainingM, previous.status)
+    ? computeStatus(match, remainder.remainingM, previous.status)
     : previous.status;
   const isAway = status === 'approaching' || status === 'offTrack';
 
   return {
-    match,
+    ...remainder,
     status,
-    remainingM,
-    remainingAscentM,
-    remainingMin: computeDurationMin({
-      distanceKm: remainingM / 1000,
-      ascentM: remainingAscentM ?? 0,
-    }),
-    nearestPoint: isAway ? projectOntoLine(fix, trail.line.points).coordinate : null,
+    match,
+    isReversed,
+    line: course.line,
+    profileM: isReversed ? remainder.remainingM : match.alongM,
+    nearestPoint: isAway ? projectOntoLine(fix, course.line.points).coordinate : null,
   };
 }

@@ -1,3 +1,4 @@
+import { listTravelFixes } from '../../../dev/standIns/listTravelFixes.js';
 import { createFix, createPath, replayFixes } from '../../../test/support/guidance.js';
 import { createNorthwardSegment } from '../../../test/support/tracks.js';
 import { buildTrailProfile } from '../trailProfile.js';
@@ -57,5 +58,41 @@ test('finishes a loop only at the end of the round', () => {
 });
 
 test('stays finished when the walker leaves the finish', () => {
-  expect(listStatuses(CLIMB, [0, 3990], [200, 4000])).toEqual(['finished', 'finished']);
+  expect(listStatuses(CLIMB, [0, 2000], [0, 3990], [200, 4000])).toEqual([
+    'onTrack',
+    'finished',
+    'finished',
+  ]);
+});
+
+describe('the direction of travel', () => {
+  const replayWalk = (trail, ...offsets) =>
+    replayFixes(listTravelFixes(createPath(...offsets), 10), (fix, previous) =>
+      computeTrailProgress(trail, fix, previous),
+    );
+
+  test('is reversed for a walker who sets out from the finish', () => {
+    expect(replayWalk(CLIMB, [0, 4000], [0, 3000]).at(-1)).toMatchObject({
+      remainingM: expect.closeTo(3000, 0),
+      remainingAscentM: 0,
+      profileM: expect.closeTo(3000, 0),
+    });
+  });
+
+  test('is reversed for a walker who turns back', () => {
+    const { remainingM } = replayWalk(CLIMB, [0, 0], [0, 1000], [0, 800]).at(-1);
+    expect(remainingM).toBeCloseTo(800, 0);
+  });
+
+  test('follows a walker who takes a loop the other way round', () => {
+    const { remainingM } = replayWalk(LOOP, [0, 0], [100, 0]).at(-1);
+    expect(remainingM).toBeCloseTo(1900, 0);
+  });
+
+  test('does not finish a loop for a walker who reaches its start along its last stretch', () => {
+    const results = replayWalk(LOOP, [200, 0], [0, 0], [0, 100]);
+
+    expect(results.filter(({ status }) => status === 'finished')).toEqual([]);
+    expect(results.at(-1).remainingM).toBeCloseTo(1900, 0);
+  });
 });

@@ -13,7 +13,14 @@ export function NavigationBar({ session: { fix, progress, completedM, error }, .
 
   if (error) {
     const distance = formatLength(computeDistanceM(fix, barProps.destination));
-    return <GuidanceBar {...barProps} position={fix} headline={distance} />;
+    return (
+      <GuidanceBar
+        {...barProps}
+        position={fix}
+        headline={distance}
+        detail={t('directions.straightLine')}
+      />
+    );
   }
   const { remainingM, remainingS, match } = progress;
   const travelledM = completedM + match.alongM;

@@ -26,7 +26,12 @@ export function PreviewMap({ origin, destination, route, error, onBack }) {
     () => [origin, ...(route ? decodeRouteGeometry(route.polyline) : []), destination],
     [origin, destination, route],
   );
-  const padding = { top: top + TOUCH_TARGET * 2, bottom: PANEL_OVERLAP + spacing.xs };
+  const padding = {
+    top: top + TOUCH_TARGET * 2,
+    bottom: PANEL_OVERLAP + spacing.xs,
+    left: spacing.page,
+    right: spacing.page,
+  };
 
   return (
     <View style={layout.fill}>

@@ -19,17 +19,16 @@ import { SignalNotice } from './SignalNotice.js';
 import { TrailInstruction } from './TrailInstruction.js';
 
 const ZOOM = 16;
-const PROFILE_HEIGHT = 72;
+const PROFILE_HEIGHT = 92;
 
 /** Follows the user along a trail, on the map and on its profile. */
 export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd }) {
   const { t } = useTranslation();
-  const { formatTravelTime, formatArrivalTime } = useTravelFormatters();
+  const { formatLength, formatTravelTime, formatArrivalTime } = useTravelFormatters();
   const { fix } = liveFix;
   const trail = useMemo(() => prepareTrail(profile), [profile]);
-  const { line } = trail;
   const progress = useTrailProgress(trail, fix);
-  const { status, match, nearestPoint } = progress;
+  const { status, line, match, profileM, nearestPoint } = progress;
   const heading = useHeading(fix, nearestPoint !== null);
   useScreenAwake(status !== 'finished');
 
@@ -70,14 +69,14 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
         position={fix}
         destination={place}
         headline={formatTravelTime(remainingS)}
-        detail={formatArrivalTime(remainingS)}
+        detail={`${formatLength(progress.remainingM)} · ${formatArrivalTime(remainingS)}`}
         onEnd={onEnd}
       >
         {profile.hasElevation ? (
           <ElevationProfile
             profile={profile}
             height={PROFILE_HEIGHT}
-            positionM={status === 'approaching' ? null : match.alongM}
+            positionM={status === 'approaching' ? null : profileM}
           />
         ) : (
           <ProgressBar

@@ -12,7 +12,7 @@ import { GuidanceBanner } from './GuidanceBanner.js';
 export function TrailInstruction({ progress, profile, pose }) {
   const { t } = useTranslation();
   const { formatLength, formatElevation } = useFormatters();
-  const { status, match, nearestPoint, remainingM, remainingAscentM } = progress;
+  const { status, profileM, nearestPoint, remainingM, remainingAscentM } = progress;
 
   if (nearestPoint) {
     const isOffTrack = status === 'offTrack';
@@ -25,7 +25,7 @@ export function TrailInstruction({ progress, profile, pose }) {
       />
     );
   }
-  const { ele } = sampleProfile(profile, match.alongM);
+  const { ele } = sampleProfile(profile, profileM);
   return (
     <GuidanceBanner
       icon={categoryStyles.trail.icon}

@@ -9,14 +9,17 @@ import { useTravelFormatters } from '../hooks/useTravelFormatters.js';
 
 export const TRAVEL_MODE_ICONS = { car: 'car', foot: 'walk' };
 
+function getStatusKey(error) {
+  if (!error) return 'directions.calculating';
+  if (error.code !== 'not-found') return 'directions.unavailable';
+  return error.details?.reason === 'tooFarToWalk' ? 'directions.tooFar' : 'directions.noRoute';
+}
+
 /** A travel mode with the time and distance of its `result` from `useRoute`. */
 export function TravelModeTile({ travelMode, result: { route, error }, isSelected, onPress }) {
   const { t } = useTranslation();
   const { formatLength, formatTravelTime } = useTravelFormatters();
   const label = t(`directions.modes.${travelMode}`);
-  const isTooFar = error?.details?.reason === 'tooFarToWalk';
-  const failure = isTooFar ? t('directions.tooFar') : t('directions.noRoute');
-  const status = error ? failure : t('directions.calculating');
 
   return (
     <Card isSelected={isSelected} onPress={() => onPress(travelMode)} style={styles.tile}>
@@ -30,11 +33,11 @@ export function TravelModeTile({ travelMode, result: { route, error }, isSelecte
       {route ? (
         <Text variant="section">
           {formatTravelTime(route.durationS)}{' '}
-          <Text variant="secondary">{formatLength(route.distanceM)}</Text>
+          <Text variant="secondary">{`· ${formatLength(route.distanceM)}`}</Text>
         </Text>
       ) : (
         <Text color={colors.muted} style={styles.status}>
-          {status}
+          {t(getStatusKey(error))}
         </Text>
       )}
     </Card>

@@ -24,4 +24,4 @@ export const routeApi = api.injectEndpoints({
   }),
 });
 
-export const { useFindRouteQuery, useLazyFindRouteQuery } = routeApi;
+export const { useFindRouteQuery } = routeApi;
