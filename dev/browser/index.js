@@ -16,6 +16,7 @@ import { SimulatorControls } from './simulator/SimulatorControls.js';
 import { connectivity } from './standIns/connectivity.js';
 import { files, resolveTileFile } from './standIns/files.js';
 import { linking } from './standIns/linking.js';
+import { picker } from './standIns/picker.js';
 import { previewOptions } from './standIns/previewOptions.js';
 import { sharing } from './standIns/sharing.js';
 
@@ -40,6 +41,7 @@ const services = {
   }),
   map: createMapStandIn({ functionsUrl: emulatorServices.functionsUrl, resolveTileFile }),
   notifications: createSimulatedNotifications(),
+  picker,
   sharing,
   speech,
   storage: AsyncStorage,

@@ -1,9 +1,13 @@
+import { requireAccount } from '../account/requireAccount.js';
 import { AboutScreen } from '../account/screens/AboutScreen.js';
+import { DeleteAccountScreen } from '../account/screens/DeleteAccountScreen.js';
 import { PasswordResetScreen } from '../account/screens/PasswordResetScreen.js';
 import { ProfileScreen } from '../account/screens/ProfileScreen.js';
 import { SignInScreen } from '../account/screens/SignInScreen.js';
+import { VerifyEmailScreen } from '../account/screens/VerifyEmailScreen.js';
 import { PlaceChecklistScreen } from '../checklists/screens/PlaceChecklistScreen.js';
 import { TripChecklistScreen } from '../checklists/screens/TripChecklistScreen.js';
+import { COMMUNITY_SCREENS } from '../community/communityScreens.js';
 import { DirectionsScreen } from '../directions/screens/DirectionsScreen.js';
 import { FollowTrailScreen } from '../directions/screens/FollowTrailScreen.js';
 import { ExploreScreen } from '../explore/screens/ExploreScreen.js';
@@ -31,7 +35,9 @@ export const TABS = [
 
 /** The screens that every tab's stack can push, by route name. */
 export const STACK_SCREENS = {
+  ...COMMUNITY_SCREENS,
   About: AboutScreen,
+  DeleteAccount: requireAccount(DeleteAccountScreen),
   Directions: DirectionsScreen,
   EditTrip: EditTripScreen,
   FollowTrail: FollowTrailScreen,
@@ -45,5 +51,6 @@ export const STACK_SCREENS = {
   TripChecklist: TripChecklistScreen,
   TripDetail: TripDetailScreen,
   TripMap: TripMapScreen,
+  VerifyEmail: requireAccount(VerifyEmailScreen),
   Weekend: WeekendScreen,
 };

@@ -9,6 +9,7 @@ import { locale } from './locale.js';
 import { location } from './location.js';
 import { createMapService } from './map.js';
 import { notifications } from './notifications.js';
+import { picker } from './picker.js';
 import { sharing } from './sharing.js';
 import { speech } from './speech.js';
 
@@ -26,6 +27,7 @@ export function createDeviceServices() {
     location,
     map: createMapService(),
     notifications,
+    picker,
     sharing,
     speech,
     storage: AsyncStorage,

@@ -1,4 +1,6 @@
 import { checklistsSlice, guestChecklistsSlice } from '../checklists/store/checklistSlices.js';
+import { contributorSlice } from '../community/store/contributorSlice.js';
+import { submissionDraftSlice } from '../community/store/submissionDraftSlice.js';
 import { guidanceSlice } from '../directions/guidanceSlice.js';
 import { exploreSlice } from '../explore/exploreSlice.js';
 import { mapSlice } from '../map/mapSlice.js';
@@ -29,7 +31,14 @@ export const DEVICE_SLICES = [
 ];
 
 /** Persisted under the uid, and replaced when the account changes. */
-export const ACCOUNT_SLICES = [writeQueueSlice, tripsSlice, declinedOffersSlice, checklistsSlice];
+export const ACCOUNT_SLICES = [
+  writeQueueSlice,
+  tripsSlice,
+  declinedOffersSlice,
+  checklistsSlice,
+  contributorSlice,
+  submissionDraftSlice,
+];
 
 /** Not persisted. */
 export const MEMORY_SLICES = [connectivitySlice, noticesSlice];

@@ -10,6 +10,7 @@ import { createFakeConnectivity } from './createFakeConnectivity.js';
 import { createFakeFiles } from './createFakeFiles.js';
 import { createFakeLinking } from './createFakeLinking.js';
 import { createFakeMap } from './createFakeMap.js';
+import { createFakePicker } from './createFakePicker.js';
 import { createMemoryStorage } from './createMemoryStorage.js';
 
 const ANNECY = { lat: 45.8992, lon: 6.1294 };
@@ -43,6 +44,7 @@ export function createTestServices(overrides = {}) {
     location: createSimulatedLocation({ position: ANNECY }),
     map: createFakeMap(),
     notifications: createSimulatedNotifications(),
+    picker: createFakePicker(),
     sharing: { shareText: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) },
     storage: createMemoryStorage(),
     ...overrides,

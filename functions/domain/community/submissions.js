@@ -39,7 +39,7 @@ export const submissionSchema = placeFieldsSchema.shape({
     .max(MAX_SUBMISSION_PHOTOS, 'tooManyPhotos'),
 });
 
-function encodeSubmissionTrack(segments) {
+export function encodeSubmissionTrack(segments) {
   const pointCount = segments.reduce((count, points) => count + points.length, 0);
   const stride = Math.ceil(pointCount / MAX_TRACK_POINT_COUNT);
   return JSON.stringify(encodeTrack(segments.map((points) => thinPoints(points, stride))));

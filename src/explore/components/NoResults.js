@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-
+import { SubmitPlaceButton } from '../../community/components/submissions/SubmitPlaceButton.js';
 import { Button } from '../../ui/Button.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { CLEARED_FILTERS, findWiderRadiusKm, hasActiveFilters } from '../filters.js';
 
-export function NoResults({ filters, onChange }) {
+export function NoResults({ filters, center, onChange }) {
   const { t } = useTranslation();
   const radiusKm = findWiderRadiusKm(filters.radiusKm);
 
@@ -23,6 +23,7 @@ export function NoResults({ filters, onChange }) {
           onPress={() => onChange(CLEARED_FILTERS)}
         />
       )}
+      <SubmitPlaceButton center={center} />
     </EmptyState>
   );
 }

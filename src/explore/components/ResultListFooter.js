@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
+import { SubmitPlaceButton } from '../../community/components/submissions/SubmitPlaceButton.js';
 import { PlaceRow } from '../../places/components/PlaceRow.js';
 import { Button } from '../../ui/Button.js';
 import { ErrorState } from '../../ui/ErrorState.js';
@@ -29,7 +29,13 @@ function PagingState({ explore, hasOtherMatches }) {
     return <Button variant="secondary" label={t('explore.more')} onPress={loadMore} />;
   if (hasPlaces) return <WeatherCredit />;
   return (
-    !hasOtherMatches && <NoResults filters={explore.filters} onChange={explore.updateFilters} />
+    !hasOtherMatches && (
+      <NoResults
+        filters={explore.filters}
+        center={explore.origin.center}
+        onChange={explore.updateFilters}
+      />
+    )
   );
 }
 
@@ -38,6 +44,7 @@ export function ResultListFooter({ explore, hasTowns }) {
   const { t } = useTranslation();
   const distantPlaces = (explore.query && explore.results.firstPage?.outOfRadiusPlaces) || [];
   const hasDistantPlaces = distantPlaces.length > 0;
+  const isAfterResults = explore.results.places.length > 0 || hasTowns || hasDistantPlaces;
 
   return (
     <View style={styles.footer}>
@@ -46,6 +53,7 @@ export function ResultListFooter({ explore, hasTowns }) {
       {distantPlaces.map((place) => (
         <PlaceRow key={place.id} place={place} onPress={explore.openPlace} />
       ))}
+      {isAfterResults && <SubmitPlaceButton center={explore.origin.center} />}
     </View>
   );
 }

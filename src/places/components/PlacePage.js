@@ -2,13 +2,13 @@ import { getLocalizedName } from '@embellie/domain/languages';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { AddPhotoButton } from '../../community/components/photos/AddPhotoButton.js';
+import { PlaceHero } from '../../community/components/photos/PlaceHero.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { layout } from '../../ui/layout.js';
 import { StatusBarShade } from '../../ui/StatusBarShade.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 import { PlaceActions } from './PlaceActions.js';
-import { PlaceCover } from './PlaceCover.js';
 import { PlaceHeading } from './PlaceHeading.js';
 import { PlaceSections } from './PlaceSections.js';
 import { PlaceTopBar } from './PlaceTopBar.js';
@@ -25,7 +25,7 @@ export function PlacePage({ place, notice, onBack }) {
   return (
     <View style={styles.page}>
       <Animated.ScrollView keyboardShouldPersistTaps="handled" onScroll={handleScroll}>
-        <PlaceCover place={place} style={{ height: coverHeight }} />
+        <PlaceHero place={place} height={coverHeight} />
         <View style={[layout.page, styles.body]}>
           <PlaceHeading place={place} />
           {notice}
@@ -39,7 +39,9 @@ export function PlacePage({ place, notice, onBack }) {
         scrollOffset={scrollOffset}
         coverHeight={coverHeight}
         onBack={onBack}
-      />
+      >
+        <AddPhotoButton place={place} />
+      </PlaceTopBar>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { StopDangerFlag } from '../../../community/components/dangers/StopDangerFlag.js';
 import { Card } from '../../../ui/Card.js';
 import { IconButton } from '../../../ui/IconButton.js';
 import { layout } from '../../../ui/layout.js';
@@ -30,7 +31,9 @@ export const StopRow = memo(function StopRow({ place, nextPlace, number, dayInde
       />
       <View style={layout.fill}>
         <Card isPadded={false} style={styles.card}>
-          <StopSummary place={place} {...dragProps} />
+          <StopSummary place={place} {...dragProps}>
+            {place.category === 'trail' && <StopDangerFlag placeId={place.id} />}
+          </StopSummary>
           <IconButton
             icon="close"
             color={colors.muted}

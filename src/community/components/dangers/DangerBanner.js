@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/useFormatters.js';
+import { Badge } from '../../../ui/Badge.js';
+import { Banner } from '../../../ui/Banner.js';
+import { ErrorState } from '../../../ui/ErrorState.js';
+import { OfflineNotice } from '../../../ui/OfflineNotice.js';
+import { colors } from '../../../ui/theme.js';
+import { useDescribeDanger } from '../../hooks/useDescribeDanger.js';
+
+/** The latest of a trail's `dangers`. A failed or stored read is never shown as "no dangers". */
+export function DangerBanner({ dangers }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const describeDanger = useDescribeDanger();
+  const { formatAge } = useFormatters();
+  const { items, placeId, now, error, staleSince } = dangers;
+  const latest = items[0] && describeDanger(items[0], now);
+  const otherCount = items.length - 1;
+
+  return (
+    <>
+      {latest && (
+        <Banner
+          tone="danger"
+          icon="alert"
+          iconColor={colors.danger}
+          title={latest.title}
+          message={latest.detail}
+          action={otherCount > 0 && <Badge label={`+${otherCount}`} />}
+          onPress={() => navigation.navigate('TrailDangers', { placeId })}
+        />
+      )}
+      {staleSince && (
+        <OfflineNotice message={t('dangers.lastChecked', { age: formatAge(now - staleSince) })} />
+      )}
+      {error && !staleSince && (
+        <ErrorState
+          isCompact
+          isOffline={error.code === 'offline'}
+          title={t('dangers.uncheckedTitle')}
+          message={t('dangers.uncheckedMessage')}
+          onRetry={dangers.refetch}
+        />
+      )}
+    </>
+  );
+}

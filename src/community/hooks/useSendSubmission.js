@@ -1,0 +1,50 @@
+import {
+  buildSubmission,
+  buildSubmissionEdit,
+  decodeSubmissionTrack,
+} from '@embellie/domain/community/submissions';
+import { useTranslation } from 'react-i18next';
+import { QUEUED_SERVER_TIMESTAMP } from '../../store/writeQueueSlice.js';
+import {
+  usePrecheckSubmissionMutation,
+  useSendWriteMutation,
+} from '../services/contributionsApi.js';
+import { usePhotoUpload } from './usePhotoUpload.js';
+
+/**
+ * Sends the values of Submit Place, as a new submission or as an edit of `submission`: the
+ * duplicate check, then the photos, then the document. `sendSubmission` resolves to its success.
+ */
+export function useSendSubmission(uid, submission) {
+  const { language } = useTranslation().i18n;
+  const upload = usePhotoUpload();
+  const [precheckSubmission, precheck] = usePrecheckSubmissionMutation();
+  const [sendWrite, write] = useSendWriteMutation();
+
+  function buildWrite({ placeId, photos, track, ...values }) {
+    const segments = track && decodeSubmissionTrack(track);
+    const content = { values, photoIds: photos.map(({ id }) => id), segments, language };
+    if (submission) return { type: 'update', ...buildSubmissionEdit(submission, content) };
+    const createdAt = QUEUED_SERVER_TIMESTAMP;
+    return { type: 'create', ...buildSubmission({ uid, placeId, createdAt, ...content }) };
+  }
+
+  async function sendSubmission(values) {
+    upload.clearError();
+    write.reset();
+    const submissionWrite = buildWrite(values);
+    const { name, category, lat, lon } = submissionWrite.data;
+    const { data, error } = await precheckSubmission({ name, category, lat, lon });
+    if (error || data.duplicate) return false;
+    if (!(await upload.uploadPhotos(values.photos, { placeId: values.placeId }))) return false;
+    return !(await sendWrite(submissionWrite)).error;
+  }
+
+  return {
+    sendSubmission,
+    upload,
+    error: precheck.error ?? upload.error ?? write.error,
+    duplicate: precheck.data?.duplicate,
+    dismissDuplicate: precheck.reset,
+  };
+}

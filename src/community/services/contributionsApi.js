@@ -1,0 +1,66 @@
+import { getTargetPath } from '@embellie/domain/community/moderation';
+import { callFunction } from '../../services/callFunction.js';
+import { commitWrites } from '../../services/commitWrites.js';
+import { createRequestError } from '../../services/requestErrors.js';
+import { api } from '../../store/api.js';
+import { selectUid } from '../../store/sessionSlice.js';
+import { refreshStaleToken } from './refreshStaleToken.js';
+
+const UPLOAD_TIMEOUT_MS = 90_000;
+const MODERATION_TIMEOUT_MS = 60_000;
+
+function commitWrite({ firebase }, { getState }, write) {
+  return commitWrites(firebase, selectUid(getState()), [write]);
+}
+
+async function uploadPhoto(services, parameters) {
+  const imageBase64 = await services.picker.readPhotoBase64(parameters.photoId);
+  if (!imageBase64) {
+    const error = createRequestError('not-found', `No file for photoId ${parameters.photoId}`);
+    throw Object.assign(error, { details: { reason: 'photoMissing' } });
+  }
+  return callFunction(services, 'uploadPhoto', { ...parameters, imageBase64 }, UPLOAD_TIMEOUT_MS);
+}
+
+const createCallRequest = (name, timeoutMs) => (parameters) => ({
+  send: (services) => callFunction(services, name, parameters, timeoutMs),
+  timeoutMs,
+});
+
+/** The requests that need a connection. A write has the format of the write queue. */
+export const {
+  useSendWriteMutation,
+  useSendVoteMutation,
+  useUploadPhotoMutation,
+  usePrecheckSubmissionMutation,
+  useModerateContentMutation,
+  useSetModeratorRoleMutation,
+} = api.enhanceEndpoints({ addTagTypes: ['Document', 'Place'] }).injectEndpoints({
+  endpoints: (build) => ({
+    sendWrite: build.mutation({
+      query: (write) => ({ send: (services, thunkApi) => commitWrite(services, thunkApi, write) }),
+    }),
+    sendVote: build.mutation({
+      query: (write) => ({
+        async send(services, thunkApi) {
+          await refreshStaleToken(services.firebase.auth, 'email_verified', true);
+          await commitWrite(services, thunkApi, write);
+        },
+      }),
+    }),
+    uploadPhoto: build.mutation({
+      query: (parameters) => ({
+        send: (services) => uploadPhoto(services, parameters),
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+      }),
+    }),
+    precheckSubmission: build.mutation({ query: createCallRequest('precheckSubmission') }),
+    moderateContent: build.mutation({
+      query: createCallRequest('moderateContent', MODERATION_TIMEOUT_MS),
+      // After a refusal, the moderator must see the item's current revision.
+      invalidatesTags: (_result, error, { targetType, targetId }) =>
+        error ? [{ type: 'Document', id: getTargetPath(targetType, targetId) }] : ['Place'],
+    }),
+    setModeratorRole: build.mutation({ query: createCallRequest('setModeratorRole') }),
+  }),
+});
