@@ -1,5 +1,8 @@
 import { FUNCTIONS_REGION } from '@embellie/domain/region';
-import { PROJECT_ID } from '../project.js';
+import { LOOPBACK_HOST, PROJECT_ID } from '../project.js';
+
+// The emulator puts this number in the URL of a background function, and raises it on re-enabling.
+let triggerGeneration = 0;
 
 /** Returns the base URL of the selected backend's functions, without a trailing slash. */
 export function getFunctionsUrl() {
@@ -30,7 +33,27 @@ export async function callFunction(name, data, user) {
 
 /** Runs an `onSchedule` function once; the emulator has no scheduler. */
 export async function runScheduledFunction(name) {
-  const response = await fetch(`${getFunctionsUrl()}/${name}-0`, { method: 'POST' });
+  const response = await fetch(`${getFunctionsUrl()}/${name}-${triggerGeneration}`, {
+    method: 'POST',
+  });
   const body = await response.text();
   if (!response.ok) throw new Error(`${name} returned HTTP ${response.status}: ${body}`);
+}
+
+async function sendHubCommand(hubPort, command) {
+  const url = `http://${LOOPBACK_HOST}:${hubPort}/functions/${command}`;
+  const response = await fetch(url, { method: 'PUT' });
+  const body = await response.text();
+  if (!response.ok) throw new Error(`${command} returned HTTP ${response.status}: ${body}`);
+}
+
+/** Runs `operation` while Firestore writes fire no trigger, so that they start no worker. */
+export async function runWithoutTriggers(hubPort, operation) {
+  await sendHubCommand(hubPort, 'disableBackgroundTriggers');
+  try {
+    await operation();
+  } finally {
+    await sendHubCommand(hubPort, 'enableBackgroundTriggers');
+    triggerGeneration += 1;
+  }
 }

@@ -1,13 +1,17 @@
-// The real triggers process the demo content. Each write waits for its trigger, so the content is
-// complete when the seed returns.
+// Runs with the triggers disabled, and calls what each trigger would: starting a worker for every
+// trigger takes longer than the seed itself.
 import { getChallenge } from '@embellie/domain/community/challenges';
 import { getTargetPath } from '@embellie/domain/community/moderation';
 import { decodeTrack } from '@embellie/domain/track';
-import pTimeout from 'p-timeout';
 import { closeChallenge, openChallenge } from '../../functions/community/challenges.js';
+import { refreshDangerReport } from '../../functions/community/dangerExpiry.js';
 import { refreshPlaceActivity } from '../../functions/community/placeActivity.js';
-import { getQueueReference } from '../../functions/moderation/queue.js';
+import { recountLikes, recountVotes } from '../../functions/community/voteTally.js';
+import { refreshReportedEntry } from '../../functions/moderation/queue.js';
 import { getDatabase } from '../../functions/shared/firestore.js';
+import { requestVerdict } from '../../functions/submissions/aiCheck.js';
+import { checkSubmission } from '../../functions/submissions/checkSubmission.js';
+import { reopenAppealedSubmission } from '../../functions/submissions/submissionLifecycle.js';
 import { createUser, getAdminAuth } from '../backend/users.js';
 import { DEMO_LOGIN, MODERATOR_LOGIN } from '../launcher/demoLogin.js';
 import { DANGER_REPORTS, ENTRIES, PHOTOS, REVIEWS, SUBMISSIONS, WINNERS } from './demoContent.js';
@@ -25,18 +29,9 @@ import {
 } from './writeContent.js';
 
 const CONTRIBUTOR_COUNT = 6;
-const TRIGGER_TIMEOUT_MS = 180_000;
 const HOUR_MS = 3_600_000;
 
-async function waitForDocument(path, hasSettled) {
-  let unsubscribe;
-  const settled = new Promise((resolve, reject) => {
-    const reference = getDatabase().doc(path);
-    unsubscribe = reference.onSnapshot((snapshot) => hasSettled(snapshot) && resolve(), reject);
-  });
-  const message = `No trigger updated ${path} within ${TRIGGER_TIMEOUT_MS} ms.`;
-  await pTimeout(settled, { milliseconds: TRIGGER_TIMEOUT_MS, message }).finally(unsubscribe);
-}
+const createContext = () => ({ database: getDatabase(), now: Date.now, requestVerdict });
 
 /** Creates the account unless an interrupted seed already has. */
 async function ensureAccount(login) {
@@ -72,39 +67,32 @@ function resolveItems(items, accounts) {
   );
 }
 
-async function castVotes(voters, { targetType, targetId, value, path, countField }) {
-  for (const [index, voter] of voters.entries()) {
-    await castVote(voter, targetType, targetId, value);
-    await waitForDocument(path, (item) => item.get(countField) > index);
+function castVotes(voters, { targetType, targetId }, value) {
+  return Promise.all(voters.map((voter) => castVote(voter, targetType, targetId, value)));
+}
+
+async function addReactions({ voters, approvalCount, isReported }, target) {
+  if (approvalCount) {
+    await castVotes(voters.slice(0, approvalCount), target, 'approve');
+    await recountVotes(createContext(), target);
+  }
+  if (isReported) {
+    await reportContent(voters[0], { ...target, note: 'Demo report.' });
+    await refreshReportedEntry(getDatabase(), target);
   }
 }
 
-async function addReactions({ voters, approvalCount = 0, isReported }, target) {
-  const path = getTargetPath(target.targetType, target.targetId);
-  const approval = { ...target, value: 'approve', path, countField: 'approveVotes' };
-  await castVotes(voters.slice(0, approvalCount), approval);
-  if (!isReported) return;
-  await reportContent(voters[0], { ...target, note: 'Demo report.' });
-  await waitForDocument(getQueueReference(getDatabase(), target).path, ({ exists }) => exists);
-}
-
 async function seedReviews(items) {
-  const ratingCounts = new Map();
   for (const item of items) {
     const { placeId, author, rating, text, status } = item;
     const targetId = await seedReview({ placeId, author, rating, text, status });
-    const count = (ratingCounts.get(placeId) ?? 0) + (status === 'published' ? 1 : 0);
-    ratingCounts.set(placeId, count);
-    await waitForDocument(`places/${placeId}`, (place) => place.get('ratingCount') >= count);
     await addReactions(item, { targetType: 'review', targetId });
   }
 }
 
 async function seedDrawnPhoto({ placeId, category, author, status, index }, fields) {
   const image = await drawPhoto(category, index);
-  const photoId = await seedImage({ image, placeId, author, status, ...fields });
-  await refreshPlaceActivity(getDatabase(), placeId);
-  return photoId;
+  return seedImage({ image, placeId, author, status, ...fields });
 }
 
 async function seedPhotos(items) {
@@ -114,11 +102,15 @@ async function seedPhotos(items) {
 }
 
 async function seedEntries(items) {
-  await openChallenge({ database: getDatabase(), now: Date.now });
+  await openChallenge(createContext());
   for (const item of items) {
     const targetId = await seedDrawnPhoto(item, { challengeId: getChallenge(Date.now()).id });
-    const like = { targetType: 'entry', targetId, value: 'like', countField: 'likeCount' };
-    await castVotes(item.voters.slice(0, item.likeCount), { ...like, path: `photos/${targetId}` });
+    await castVotes(
+      item.voters.slice(0, item.likeCount),
+      { targetType: 'entry', targetId },
+      'like',
+    );
+    await recountLikes(getDatabase(), targetId);
   }
 }
 
@@ -141,10 +133,8 @@ async function seedDangerReports(items) {
     const { lat, lon } = points[Math.floor(trackShare * points.length)];
     const seenAt = Date.now() - ageHours * HOUR_MS;
     const id = await seedDangerReport({ placeId, author, type, note, lat, lon, seenAt });
-    for (const [index, voter] of voters.slice(0, confirmCount).entries()) {
-      await confirmDanger(voter, id);
-      await waitForDocument(`dangerReports/${id}`, (report) => report.get('confirmCount') > index);
-    }
+    await Promise.all(voters.slice(0, confirmCount).map((voter) => confirmDanger(voter, id)));
+    await refreshDangerReport(createContext(), id);
   }
 }
 
@@ -152,19 +142,30 @@ async function seedSubmissions(accounts) {
   for (const { author, appealNote, ...values } of SUBMISSIONS) {
     const images = await Promise.all([0, 2].map((variant) => drawPhoto(values.category, variant)));
     const placeId = await seedSubmission({ author: accounts[author], images, ...values });
-    const path = getTargetPath('submission', placeId);
-    await waitForDocument(path, (submission) => submission.get('checkedAt'));
-    if (appealNote) await getDatabase().doc(path).update({ appealNote, appealedAt: new Date() });
+    await checkSubmission(createContext(), placeId);
+    if (!appealNote) continue;
+    const appeal = { appealNote, appealedAt: new Date() };
+    await getDatabase().doc(getTargetPath('submission', placeId)).update(appeal);
+    await reopenAppealedSubmission(createContext(), placeId);
   }
 }
 
 /** Creates the demo accounts and fills every community screen. Needs the demo places. */
 export async function seedCommunity() {
   const accounts = await createAccounts();
-  await seedWinners(await resolveItems(WINNERS, accounts));
-  await seedPhotos(await resolveItems(PHOTOS, accounts));
-  await seedEntries(await resolveItems(ENTRIES, accounts));
-  await seedReviews(await resolveItems(REVIEWS, accounts));
-  await seedDangerReports(await resolveItems(DANGER_REPORTS, accounts));
+  const [winners, photos, entries, reviews, dangerReports] = await Promise.all(
+    [WINNERS, PHOTOS, ENTRIES, REVIEWS, DANGER_REPORTS].map((items) =>
+      resolveItems(items, accounts),
+    ),
+  );
+  await seedWinners(winners);
+  await seedPhotos(photos);
+  await seedEntries(entries);
+  await seedReviews(reviews);
+  await seedDangerReports(dangerReports);
   await seedSubmissions(accounts);
+  const ratedItems = [...winners, ...photos, ...entries, ...reviews];
+  for (const placeId of new Set(ratedItems.map((item) => item.placeId))) {
+    await refreshPlaceActivity(getDatabase(), placeId);
+  }
 }

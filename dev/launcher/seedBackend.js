@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { getDatabase } from '../../functions/shared/firestore.js';
 import { getWorkingDirectory } from '../backend/startBackend.js';
+import { getPorts } from '../ports.js';
 import { runProcess } from '../processes/startProcess.js';
 import { ROOT_DIRECTORY } from '../project.js';
 import { UsageError } from '../UsageError.js';
@@ -24,7 +25,7 @@ export async function seedBackend(scope, setName) {
     const marker = database.collection('devSeedSteps').doc(name);
     if ((await marker.get()).exists) continue;
     console.log(`Seeding: ${name}`);
-    await seed({ database, runImporter, outputDirectory });
+    await seed({ database, runImporter, outputDirectory, ports: getPorts(setName) });
     await marker.set({ completedAt: new Date() });
   }
 }

@@ -6,5 +6,5 @@ await runCommand(async (scope) => {
   const [moduleUrl, exportName, dataDirectory] = process.argv.slice(2);
   const task = await import(moduleUrl);
   if (task.needsEmulators) await startBackend(scope, 'scratch');
-  await task[exportName]({ dataDirectory });
+  await task[exportName]({ dataDirectory, scope });
 });
