@@ -1,7 +1,7 @@
 import { readActiveDataset } from '../../functions/datasets/activeDataset.js';
 import { openElevationLibrary } from '../elevation/elevationLibrary.js';
 import { parseHgtName, readHgtGrid } from '../elevation/hgtFile.js';
-import { readGpxTrail } from '../trails/readGpxTrail.js';
+import { readGpxTrails } from '../trails/readGpxTrails.js';
 import { writeTrails } from '../trails/writeTrails.js';
 import { importExtracts } from './importExtracts.js';
 import { assertExtractsKept, formatImportCommand } from './keptExtracts.js';
@@ -69,8 +69,7 @@ export async function importGeodataFiles(paths, context) {
     parseHgtName(path);
     readHgtGrid(path);
   }
-  const gpxTrails = [];
-  for (const path of selectPaths(/\.gpx$/i)) gpxTrails.push(await readGpxTrail(path));
+  const gpxTrails = await readGpxTrails(selectPaths(/\.gpx$/i));
 
   const elevationLibrary = await openElevationLibrary(database, {
     newPaths: elevationPaths,

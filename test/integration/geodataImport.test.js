@@ -175,12 +175,12 @@ describe('elevation tiles', () => {
 });
 
 describe('GPX files', () => {
-  const writeTrack = (name, elevations) => {
+  const writeTrack = (name, elevations, fileName = 'track.gpx') => {
     const segment = createNorthwardSegment(elevations, {
       stepM: 3000,
       start: { lat: 45.5, lon: 6.1 },
     });
-    return writeTextFile('track.gpx', writeGpx({ name, segments: [segment] }));
+    return writeTextFile(fileName, writeGpx({ name, segments: [segment] }));
   };
 
   it('updates the trail when a corrected file is imported', async () => {
@@ -189,6 +189,15 @@ describe('GPX files', () => {
     await runImport([await writeTrack('Le Parmelan', [1000, 1300])]);
 
     expect(await listDocuments('trails')).toMatchObject([{ ascentM: 300, source: 'gpx' }]);
+  });
+
+  it('refuses two different tracks of one run with the same name and start', async () => {
+    const paths = [
+      await writeTrack('Morning hike', [1000, 1200], 'saturday.gpx'),
+      await writeTrack('Morning hike', [1000, 1300, 1500], 'sunday.gpx'),
+    ];
+
+    await expect(runImport(paths)).rejects.toThrow(/saturday.gpx and .*sunday.gpx hold different/);
   });
 
   it('keeps a track that replaced an OpenStreetMap route when the extract is imported again', async () => {

@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, extname } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { assertGpxSize, GpxError, parseGpx } from '@embellie/domain/gpx';
 import { normalizeText } from '@embellie/domain/search/normalize';
 import { buildTrail, buildTrailPlaceFields } from '@embellie/domain/trail';
@@ -21,7 +22,7 @@ async function parseGpxFile(path) {
 }
 
 /** Reads a GPX file as `{ place, trail }`. A track without a name takes the file's. */
-export async function readGpxTrail(path) {
+async function readGpxTrail(path) {
   const { name: trackName, segments } = await parseGpxFile(path);
   const fileName = basename(path, extname(path)).replace(/[-_]+/g, ' ');
   const name = (trackName ?? fileName).slice(0, MAX_NAME_LENGTH);
@@ -31,4 +32,21 @@ export async function readGpxTrail(path) {
   const sourceId = [normalizeText(name), ...start].join();
   const popularity = computeTrailPopularity({});
   return { place: { sourceName: 'gpx', sourceId, name, popularity, ...fields }, trail };
+}
+
+/** Reads the GPX files of one run, and refuses two whose tracks would overwrite each other. */
+export async function readGpxTrails(paths) {
+  const trailsBySourceId = new Map();
+  for (const path of paths) {
+    const { place, trail } = await readGpxTrail(path);
+    const earlier = trailsBySourceId.get(place.sourceId);
+    if (earlier && !isDeepStrictEqual(earlier.trail, trail)) {
+      throw new ImportError(
+        `${earlier.path} and ${path} hold different tracks with the same start and the same ` +
+          `name, "${place.name}". Change the <name> of one.`,
+      );
+    }
+    trailsBySourceId.set(place.sourceId, { path, place, trail });
+  }
+  return [...trailsBySourceId.values()];
 }
