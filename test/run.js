@@ -19,9 +19,16 @@ const JEST_OPTIONS = { cwd: ROOT_DIRECTORY, preferLocal: true };
 
 /** Lists the test files that `jestArguments` select, relative to the repository. */
 async function listTestFiles(scope, jestArguments) {
-  const command = ['jest', ...jestArguments, '--listTests', '--no-watch', '--no-watchAll'];
+  const command = [
+    'jest',
+    ...jestArguments,
+    '--listTests',
+    '--json',
+    '--no-watch',
+    '--no-watchAll',
+  ];
   const { stdout } = await runProcess(scope, command, JEST_OPTIONS);
-  return stdout.split('\n').map((filePath) => path.relative(ROOT_DIRECTORY, filePath));
+  return JSON.parse(stdout).map((filePath) => path.relative(ROOT_DIRECTORY, filePath));
 }
 
 function listWorkerArguments(jestArguments) {
