@@ -23,8 +23,9 @@ const FUNCTIONS_BY_HEAVY_LIBRARY = {
 test.each(ENDPOINTS)('%s declares its memory, concurrency and instance limits', (_, endpoint) => {
   expect(endpoint).toMatchObject({
     availableMemoryMb: expect.any(Number),
-    concurrency: expect.any(Number),
     maxInstances: expect.any(Number),
+    // A first-generation instance always takes one event at a time.
+    ...(endpoint.platform !== 'gcfv1' && { concurrency: expect.any(Number) }),
   });
 });
 

@@ -1,4 +1,8 @@
+import { PROJECT_ID } from '../../dev/project.js';
 import * as functionsByName from '../../functions/index.js';
+
+// The manifest of a first-generation function names the project.
+process.env.GCLOUD_PROJECT ??= PROJECT_ID;
 
 /** The deployment manifest of each function, as `[name, endpoint]`. */
 export const ENDPOINTS = Object.entries(functionsByName).map(([name, declaration]) => [
