@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { warmFunctions } from '../../dev/launcher/warmFunctions.js';
 import { pressCalendarDate } from '../../dev/preview/pressCalendarDate.js';
 import { getDate } from '../../dev/screenshots/seedTrip.js';
 import { getDatabase, waitUntil } from '../support/backend.js';
@@ -17,6 +18,9 @@ const CASTLES = ['Alder', 'Birch', 'Cedar', 'Damson', 'Elm', 'Fir'].map((name, i
 const DRAG_HOLD_MS = 500;
 
 const startPreview = setUpBrowser();
+
+// On a busy machine, starting a function's worker can outlast the app's request timeout.
+beforeAll(warmFunctions);
 
 async function signUp({ fillField, pressButton }) {
   await pressButton(/Create an account/);
