@@ -100,17 +100,22 @@ async function seedAccount() {
   await countDailyUse(context, { uid: OTHER.uid, kind: 'contentReport', useId: reportedId });
 }
 
-/** Returns the paths of the documents under `parent` whose path or fields mention the user. */
-async function findUserTraces(parent = context.database) {
-  const paths = [];
-  for (const collection of await parent.listCollections()) {
-    for (const reference of await collection.listDocuments()) {
-      const text = reference.path + JSON.stringify((await reference.get()).data());
-      if (text.includes(USER.uid) || text.includes(USER.displayName)) paths.push(reference.path);
-      paths.push(...(await findUserTraces(reference)));
-    }
-  }
-  return paths;
+/** Lists the documents at any depth under `parent`, with those that only have subcollections. */
+async function listReferences(parent) {
+  const collections = await parent.listCollections();
+  const references = (await Promise.all(collections.map((each) => each.listDocuments()))).flat();
+  return references.concat(...(await Promise.all(references.map(listReferences))));
+}
+
+/** Returns the paths of the documents whose path or fields mention the user. */
+async function findUserTraces() {
+  const snapshots = await context.database.getAll(...(await listReferences(context.database)));
+  return snapshots
+    .filter((snapshot) => {
+      const text = snapshot.ref.path + JSON.stringify(snapshot.data());
+      return text.includes(USER.uid) || text.includes(USER.displayName);
+    })
+    .map(({ ref }) => ref.path);
 }
 
 async function deleteAccount(shouldDeleteContent = false) {
