@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { accountChanged } from '../store/sessionSlice.js';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
 
@@ -23,6 +24,10 @@ export const exploreSlice = createSlice({
       state.recentSearches = [];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountChanged, (state, { payload: { account } }) => {
+      if (!account) state.recentSearches = [];
+    }),
   selectors: {
     selectLastTown: (state) => state.lastTown,
     selectRecentSearches: (state) => state.recentSearches,

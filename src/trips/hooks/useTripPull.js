@@ -5,8 +5,10 @@ import { usePullTripsQuery } from '../services/tripsApi.js';
 
 const PULL_MAX_AGE_S = 60;
 
-/** Pulls the account's trips unless a recent pull exists, and returns the query's state. */
-export function useTripPull() {
+/** Returns the state of the account's trip pull, reusing a recent one unless `isForced`. */
+export function useTripPull({ isForced = false } = {}) {
   const uid = useSelector(selectUid);
-  return usePullTripsQuery(uid ?? skipToken, { refetchOnMountOrArgChange: PULL_MAX_AGE_S });
+  return usePullTripsQuery(uid ?? skipToken, {
+    refetchOnMountOrArgChange: isForced || PULL_MAX_AGE_S,
+  });
 }
