@@ -1,3 +1,10 @@
+// The slots that paint roofs, parasols and awnings: red, blue-green or stone.
+const ACCENT_SCHEMES = [
+  {},
+  { accent: 'water', accentShade: 'near' },
+  { accent: 'rockShade', accentShade: 'foreground' },
+];
+
 function hashString(text) {
   return [...text].reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 65_521, 0);
 }
@@ -14,9 +21,12 @@ export function composeCoverSvg(
   );
   const hash = hashString(seed);
   const paletteColors = palettes[palette ?? paletteNames[hash % paletteNames.length]];
-  const isMirrored = Math.floor(hash / paletteNames.length) % 2 === 1;
+  const variant = Math.floor(hash / paletteNames.length);
+  const isMirrored = variant % 2 === 1;
+  const accentSlots = ACCENT_SCHEMES[palette ? 0 : variant % ACCENT_SCHEMES.length];
+  const getSlotColor = (slot) => paletteColors[accentSlots[slot] ?? slot];
   const drawing = drawings[category]
-    .replace(/#[0-9A-F]{6}/g, (color) => paletteColors[slotByColor[color]])
+    .replace(/#[0-9A-F]{6}/g, (color) => getSlotColor(slotByColor[color]))
     .replace(/\bsky\b/g, gradientId);
   const transform = isMirrored ? 'matrix(-1 0 0 1 400 0)' : 'matrix(1 0 0 1 0 0)';
 
