@@ -19,7 +19,7 @@ export function MapAttribution({ style }) {
       onPress={() => linking.openUrl(COPYRIGHT_URL)}
       style={[styles.link, style]}
     >
-      <Text variant="caption" color={colors.mapLabel} style={styles.text}>
+      <Text allowFontScaling={false} variant="caption" color={colors.mapLabel} style={styles.text}>
         {t('map.attribution')}
       </Text>
     </Touchable>

@@ -4,7 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { computeFitBounds, listBoundsCorners, toCamera, toLatLng } from './regions.js';
 
 const ANIMATION_DURATION_MS = 400;
-const FIT_MARGIN = { top: 28, right: 28, bottom: 28, left: 28 };
+// The bottom margin also clears the attribution.
+const FIT_MARGIN = { top: 28, right: 28, bottom: 36, left: 28 };
 
 /** Returns the camera commands of the MapView in `mapRef`, which is `height` points high. */
 export function useMapCamera(mapRef, height) {

@@ -8,7 +8,7 @@ import { buildCreationEntry } from '../../src/trips/store/tripWrites.js';
 import { createTestServices } from './createTestServices.js';
 import { openTab, pressButton, renderApp, signUpTestUser } from './renderApp.js';
 import { restoreSignedInStore } from './restoreSignedInStore.js';
-import { createTripFixture } from './tripFixtures.js';
+import { createStopPlace, createTripFixture } from './tripFixtures.js';
 
 /** Returns the date `dayOffset` days from today in France, where a test's forecast starts. */
 export function getDate(dayOffset) {
@@ -37,7 +37,14 @@ export async function renderTripDetail(days, overrides, services) {
 
 /** Starts the app offline with 100 stored trips of 30 days, on the one named "Trip 0". */
 export async function renderFirstOfManyTrips() {
-  const days = Array.from({ length: 30 }, (_, day) => [...'abcd'].map((id) => `${day}${id}`));
+  // Ten columns of stops, far enough apart for no marker to be moved aside.
+  const days = Array.from({ length: 30 }, (_, day) =>
+    [...'abcd'].map((letter, order) => {
+      const index = day * 4 + order;
+      const position = { lat: 47.6 + Math.floor(index / 10) / 100, lon: -2.8 + (index % 10) / 100 };
+      return createStopPlace(`${day}${letter}`, 'village', position);
+    }),
+  );
   const services = createTestServices();
   services.connectivity.setOnline(false);
   const { uid } = await signUpTestUser(services);

@@ -4,24 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { DiscMarker } from '../../../map/DiscMarker.js';
 import { getDayColor } from '../../../ui/theme.js';
 
-const SELECTED_DAY_SIZE = 26;
-const OTHER_DAY_SIZE = 20;
 // Where the selected day's markers overlap, the earlier stop is on top.
 const TOP_Z_INDEX = 20;
 
 export const StopMarker = memo(function StopMarker({ place, dayIndex, number, ...props }) {
-  const { isDaySelected, onPress } = props;
+  const { lat, lon, size, isDaySelected, onPress } = props;
   const { t, i18n } = useTranslation();
   const { fill, text } = getDayColor(dayIndex);
   const name = getLocalizedName(place, i18n.language);
 
   return (
     <DiscMarker
-      coordinate={place}
+      coordinate={{ lat, lon }}
       color={fill}
       textColor={text}
       text={number}
-      size={isDaySelected ? SELECTED_DAY_SIZE : OTHER_DAY_SIZE}
+      size={size}
       zIndex={isDaySelected ? Math.max(TOP_Z_INDEX - number, 2) : 1}
       accessibilityLabel={t('trips.stop.marker', { day: dayIndex + 1, number, name })}
       onPress={() => onPress(dayIndex, place)}
