@@ -34,18 +34,15 @@ export function App({ services }) {
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
-        {hasRestoreFailed && (
-          <UiProvider>
-            <CrashScreen onRetry={() => setHasRestoreFailed(false)} />
-          </UiProvider>
-        )}
+        {hasRestoreFailed && <CrashScreen onRetry={() => setHasRestoreFailed(false)} />}
         {store && (
           <Provider store={store}>
-            <UiProvider>
-              <ErrorBoundary onError={services.errorReporter.report}>
+            {/* Sheets and dialogs render in UiProvider's portal, so the boundary goes outside it. */}
+            <ErrorBoundary onError={services.errorReporter.report}>
+              <UiProvider>
                 <AppNavigator />
-              </ErrorBoundary>
-            </UiProvider>
+              </UiProvider>
+            </ErrorBoundary>
           </Provider>
         )}
       </I18nextProvider>

@@ -6,6 +6,8 @@ import { useGuestChecklistAdoption } from '../checklists/hooks/useGuestChecklist
 import { useOfflineTasks } from '../offline/hooks/useOfflineTasks.js';
 import { useReminders } from '../reminders/hooks/useReminders.js';
 import { useServices } from '../services/ServicesContext.js';
+import { useForegroundEffect } from '../services/useForegroundEffect.js';
+import { api } from '../store/api.js';
 import { startSync } from '../store/startSync.js';
 import { useTripSync } from '../trips/hooks/useTripSync.js';
 import { useDeepLinks } from './useDeepLinks.js';
@@ -18,6 +20,8 @@ export function BackgroundTasks() {
 
   useEffect(() => watchSession(store, services), [store, services]);
   useEffect(() => startSync(store, services), [store, services]);
+  // Refetches the queries that set `refetchOnFocus`.
+  useForegroundEffect(() => store.dispatch(api.internalActions.onFocus()));
   useUserDocumentSync();
   useTripSync();
   useGuestChecklistAdoption();

@@ -3,6 +3,8 @@ import pTimeout from 'p-timeout';
 
 const POSITION_TIMEOUT_MS = 12_000;
 const LAST_KNOWN_MAX_AGE_MS = 120_000;
+// Android's settings dialog sends the app to the background, and each return reads the position.
+const POSITION_OPTIONS = { mayShowUserSettingsDialog: false };
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 3 };
 
 const toPermission = ({ status, canAskAgain }) => ({ status, canAskAgain });
@@ -35,9 +37,12 @@ export const location = {
 
   /** Rejects when location services are off or no fix arrives in time. */
   async getPosition() {
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off');
     const position =
       (await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS })) ??
-      (await pTimeout(Location.getCurrentPositionAsync(), { milliseconds: POSITION_TIMEOUT_MS }));
+      (await pTimeout(Location.getCurrentPositionAsync(POSITION_OPTIONS), {
+        milliseconds: POSITION_TIMEOUT_MS,
+      }));
     return toFix(position);
   },
 

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { useForegroundEffect } from '../services/useForegroundEffect.js';
 import { selectUnsentEntryCount } from './writeQueueSlice.js';
 
 /**
@@ -10,18 +10,14 @@ import { selectUnsentEntryCount } from './writeQueueSlice.js';
 export function usePullSchedule(pull) {
   const isQueueEmpty = useSelector((state) => selectUnsentEntryCount(state) === 0);
   const isPullDue = isQueueEmpty && !pull.isError && pull.currentData?.isComplete === false;
-  const pullAgain = useEffectEvent(() => {
-    if (!pull.isUninitialized) pull.refetch();
-  });
+  const { isUninitialized, refetch } = pull;
+  const pullAgain = useCallback(() => {
+    if (!isUninitialized) refetch();
+  }, [isUninitialized, refetch]);
 
   useEffect(() => {
     if (isPullDue) pullAgain();
-  }, [isPullDue, pull.fulfilledTimeStamp]);
+  }, [isPullDue, pull.fulfilledTimeStamp, pullAgain]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') pullAgain();
-    });
-    return () => subscription.remove();
-  }, []);
+  useForegroundEffect(pullAgain);
 }

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ export function SheetPanel({ onClose, title, footer, children }) {
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   useBackHandler(true, onClose);
+  // The keyboard of the screen below would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Animated.View aria-modal exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>

@@ -1,8 +1,9 @@
-import { createContext, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing, TAB_BAR_HEIGHT } from './theme.js';
+import { useKeyboardHeight } from './useKeyboardHeight.js';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -14,10 +15,16 @@ export function useToast() {
 }
 
 export function ToastProvider({ children }) {
+  const keyboardHeight = useKeyboardHeight();
   const [toast, setToast] = useState(null);
   const [showToast] = useState(
     () => (content) => setToast((previous) => ({ ...content, id: (previous?.id ?? 0) + 1 })),
   );
+
+  // The Snackbar is a live region, which only Android announces.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
 
   return (
     <ToastContext value={showToast}>
@@ -30,7 +37,7 @@ export function ToastProvider({ children }) {
           onDismiss={() => setToast((current) => (current === toast ? null : current))}
           action={toast.actionLabel && { label: toast.actionLabel, onPress: toast.onAction }}
           style={styles.toast}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{ bottom: keyboardHeight + TAB_BAR_HEIGHT + spacing.page }}
         >
           {toast.message}
         </Snackbar>
@@ -40,6 +47,5 @@ export function ToastProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TAB_BAR_HEIGHT + spacing.page },
   toast: { borderRadius: radii.row, marginHorizontal: spacing.page },
 });

@@ -1,18 +1,21 @@
 import { Formik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/Button.js';
 import { CoverArt } from '../../ui/CoverArt.js';
 import { Screen } from '../../ui/Screen.js';
 import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii } from '../../ui/theme.js';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight.js';
 import { CredentialsForm } from '../components/CredentialsForm.js';
 import { signInSchema, signUpSchema } from '../formSchemas.js';
 import { useAccount } from '../hooks/useAccount.js';
 import { useSignInMutation, useSignUpMutation } from '../services/accountApi.js';
 
+// With less room, the cover would push the form out of view.
+const MIN_HEIGHT_FOR_COVER = 720;
 const INITIAL_VALUES = { displayName: '', email: '', password: '' };
 
 /** Signs in or creates an account, then returns to the screen that asked for it. */
@@ -24,6 +27,8 @@ export function SignInScreen({ navigation, route }) {
   const signUpMutation = useSignUpMutation();
   const [authenticate, { error }] = isSignUp ? signUpMutation : signInMutation;
   const schema = isSignUp ? signUpSchema : signInSchema;
+
+  const visibleHeight = useWindowDimensions().height - useKeyboardHeight();
 
   useEffect(() => {
     if (isSignedIn) navigation.goBack();
@@ -40,7 +45,9 @@ export function SignInScreen({ navigation, route }) {
         />
       }
     >
-      <CoverArt category="other" palette="goldenHour" seed="sign-in" style={styles.cover} />
+      {visibleHeight >= MIN_HEIGHT_FOR_COVER && (
+        <CoverArt category="other" palette="goldenHour" seed="sign-in" style={styles.cover} />
+      )}
       <Text color={colors.muted}>{t('account.benefits')}</Text>
       <Formik
         initialValues={INITIAL_VALUES}

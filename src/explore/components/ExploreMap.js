@@ -50,7 +50,8 @@ export function ExploreMap({ explore }) {
 
   return (
     <View style={layout.fill}>
-      <View aria-hidden={searchField.isOpen} style={layout.fill}>
+      {/* A collapsable view would reparent the native map when `aria-hidden` changes. */}
+      <View aria-hidden={searchField.isOpen} collapsable={false} style={layout.fill}>
         <AppMap
           ref={mapRef}
           initialBounds={computeCircleBounds(origin.center, filters.radiusKm)}

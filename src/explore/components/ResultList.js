@@ -1,6 +1,6 @@
 import { isFavourableDay } from '@embellie/domain/weather';
 import { useEffect, useRef, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, RefreshControl, StyleSheet } from 'react-native';
 
 import { layout } from '../../ui/layout.js';
 import { colors, spacing } from '../../ui/theme.js';
@@ -43,7 +43,10 @@ export function ResultList({ explore }) {
       ListFooterComponent={<ResultListFooter explore={explore} hasTowns={towns.length > 0} />}
       initialNumToRender={8}
       windowSize={5}
+      // Android would detach and reload the header's map each time it scrolls out of view.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={() => !results.error && results.loadMore()}
       refreshControl={
         <RefreshControl

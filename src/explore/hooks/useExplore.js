@@ -1,14 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
+import { useScreenBackHandler } from '../../navigation/useScreenBackHandler.js';
 import { useOpenPlace } from '../../places/hooks/useOpenPlace.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useToast } from '../../ui/ToastProvider.js';
-import { useBackHandler } from '../../ui/useBackHandler.js';
 import { searchResultOpened } from '../exploreSlice.js';
 import { DEFAULT_FILTERS, findViewportRadiusKm } from '../filters.js';
 import { usePlaceSearch } from './usePlaceSearch.js';
@@ -62,7 +61,7 @@ export function useExplore() {
     shouldLoadAhead ? MIN_MAP_PLACE_COUNT : MIN_LIST_PLACE_COUNT,
   );
 
-  useBackHandler(useIsFocused() && (searchField.isOpen || isMapShown), () =>
+  useScreenBackHandler(searchField.isOpen || isMapShown, () =>
     searchField.isOpen ? searchField.cancel() : setIsMapShown(false),
   );
 

@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-
 import { useServices } from '../../services/ServicesContext.js';
+import { useForegroundEffect } from '../../services/useForegroundEffect.js';
 import { useGetUserPositionQuery } from '../services/positionApi.js';
 
 /**
@@ -12,12 +10,7 @@ export function useUserPosition() {
   const { location } = useServices();
   const { data = { status: 'pending' }, isFetching, refetch } = useGetUserPositionQuery();
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useForegroundEffect(refetch);
 
   /** Resolves to the new `{ status, position }`. */
   async function requestPosition() {

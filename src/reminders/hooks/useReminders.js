@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../services/ServicesContext.js';
+import { useForegroundEffect } from '../../services/useForegroundEffect.js';
 import { selectTripsById } from '../../trips/store/tripsSlice.js';
 import { syncReminders } from '../reminderActions.js';
 import { selectReminderSettings } from '../remindersSlice.js';
@@ -17,15 +17,13 @@ export function useReminders() {
   const trips = useSelector(selectTripsById);
   const settings = useSelector(selectReminderSettings);
 
+  const runSync = useCallback(() => {
+    dispatch(syncReminders(t)).catch(errorReporter.report);
+  }, [t, dispatch, errorReporter]);
+
+  useEffect(runSync, [runSync, trips, settings]);
   // The permission and the time zone can both change while the app is in the background.
-  useEffect(() => {
-    const runSync = () => dispatch(syncReminders(t)).catch(errorReporter.report);
-    runSync();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') runSync();
-    });
-    return () => subscription.remove();
-  }, [trips, settings, t, dispatch, errorReporter]);
+  useForegroundEffect(runSync);
 
   useEffect(
     () =>

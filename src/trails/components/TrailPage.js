@@ -7,12 +7,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { DirectionsButton } from '../../directions/components/DirectionsButton.js';
 import { FollowTrailButton } from '../../directions/components/FollowTrailButton.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
+import { useScreenBackHandler } from '../../navigation/useScreenBackHandler.js';
 import { Card } from '../../ui/Card.js';
 import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
-import { useBackHandler } from '../../ui/useBackHandler.js';
 import { CursorMarker } from './CursorMarker.js';
 import { DaylightAdvice } from './DaylightAdvice.js';
 import { DifficultyBadge } from './DifficultyBadge.js';
@@ -31,7 +31,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
   const { language } = useFormatters();
   const [cursorM, setCursorM] = useState(null);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
-  useBackHandler(isMapExpanded, () => setIsMapExpanded(false));
+  useScreenBackHandler(isMapExpanded, () => setIsMapExpanded(false));
 
   const name = place ? getLocalizedName(place, language) : t('trails.title');
   const elevationCard = (

@@ -9,10 +9,10 @@ import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScreenBackHandler } from '../../navigation/useScreenBackHandler.js';
 import { FormTextField } from '../../ui/FormTextField.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
-import { useBackHandler } from '../../ui/useBackHandler.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
 import { DateFields } from '../components/form/DateFields.js';
 import { DestinationField } from '../components/form/DestinationField.js';
@@ -73,7 +73,7 @@ export function NewTripScreen({ navigation, route }) {
 
   const goToNextStep = () => setStepIndex(stepIndex + 1);
   const goToPreviousStep = () => setStepIndex(stepIndex - 1);
-  useBackHandler(stepIndex > 0 && !dialogProps.isOpen, goToPreviousStep);
+  useScreenBackHandler(stepIndex > 0 && !dialogProps.isOpen, goToPreviousStep);
 
   function selectDestination(town) {
     form.setValues(applyDestination(form.values, town));

@@ -6,8 +6,8 @@ import { useServices } from '../../services/ServicesContext.js';
 import { useIsOnline } from '../../store/useIsOnline.js';
 import { useGetForecastQuery } from '../services/forecastApi.js';
 
-// A poll reaches the server only once the stored forecast has expired.
-const QUERY_OPTIONS = { pollingInterval: 10 * 60_000 };
+// A poll or a return to the foreground reaches the server only once the stored forecast has expired.
+const QUERY_OPTIONS = { pollingInterval: 10 * 60_000, refetchOnFocus: true };
 
 /**
  * Returns the forecast of `coordinate`, or nothing while it is null. `days` starts today and is
