@@ -12,9 +12,9 @@ export function buildProgrammeText(trip, { t, format }) {
   return [`${trip.name}\n${describeTrip(trip, { t, format })}`, ...paragraphs].join('\n\n');
 }
 
-/** Returns the trip's dates and area in one line. */
+/** Returns the trip's dates and area in one line, without a destination that repeats its name. */
 export function describeTrip(trip, { t, format }) {
-  return t('trips.summary', {
+  return t(trip.name === trip.destName ? 'trips.shortSummary' : 'trips.summary', {
     dates: format.formatDateRange(trip.startDate, trip.endDate),
     radius: trip.radiusKm,
     destination: trip.destName,

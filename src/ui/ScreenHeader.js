@@ -6,6 +6,9 @@ import { layout } from './layout.js';
 import { Text } from './Text.js';
 import { spacing } from './theme.js';
 
+// The header does not scroll, so a larger title would leave little room for the content.
+const MAX_TITLE_SCALE = 1.3;
+
 /** A screen's title bar. `children` are its actions. */
 export function ScreenHeader({ title, subtitle, onBack, backIcon = 'arrow-left', children }) {
   const { t } = useTranslation();
@@ -21,7 +24,12 @@ export function ScreenHeader({ title, subtitle, onBack, backIcon = 'arrow-left',
         />
       )}
       <View style={layout.fill}>
-        <Text role="heading" variant="screen" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="screen"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

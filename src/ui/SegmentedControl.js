@@ -13,6 +13,7 @@ export function SegmentedControl({ options, value, onChange, accessibilityLabel,
           <Touchable
             key={option.value}
             role="radio"
+            accessibilityLabel={option.accessibilityLabel}
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}

@@ -6,6 +6,7 @@ export const colors = {
   track: '#2E323D',
   text: '#FFFFFF',
   muted: '#A8A8B3',
+
   disabled: '#6B6E7B',
   neutral: '#646B80',
   primary: '#2563EB',

@@ -13,7 +13,7 @@ export function AccountCard({ account, children }) {
 
   return (
     <Card isPadded={false}>
-      <CoverArt category="trail" palette="goldenHour" seed={account.uid} style={styles.cover} />
+      <CoverArt category="lake" palette="goldenHour" seed={account.uid} style={styles.cover} />
       <View style={[layout.row, styles.identity]}>
         <View aria-hidden style={styles.avatar}>
           <Text variant="screen" allowFontScaling={false}>
@@ -35,7 +35,7 @@ export function AccountCard({ account, children }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 96 },
+  cover: { aspectRatio: 2 },
   identity: { padding: spacing.card, paddingTop: spacing.sm },
   avatar: {
     alignItems: 'center',

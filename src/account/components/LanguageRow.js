@@ -23,7 +23,8 @@ export function LanguageRow() {
           accessibilityLabel={t('account.language')}
           options={LANGUAGES.map((lng) => ({
             value: lng,
-            label: t('account.languageName', { lng }),
+            label: lng.toUpperCase(),
+            accessibilityLabel: t('account.languageName', { lng }),
           }))}
           value={i18n.language}
           onChange={chooseLanguage}

@@ -18,7 +18,11 @@ export function ExploreList({ explore }) {
   }
 
   const originButton = (
-    <OriginButton origin={explore.origin} onPress={() => inputRef.current.focus()} />
+    <OriginButton
+      origin={explore.origin}
+      places={explore.results.places}
+      onPress={() => inputRef.current.focus()}
+    />
   );
   return (
     <Screen

@@ -6,10 +6,12 @@ import { IconText } from '../../ui/IconText.js';
 import { TEXT_HIT_SLOP } from '../../ui/TextLink.js';
 import { colors, spacing } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { useOriginName } from '../hooks/useOriginName.js';
 
 /** Names the centre of the search, and lets the user change it. */
-export function OriginButton({ origin, onPress }) {
+export function OriginButton({ origin, places, onPress }) {
   const { t } = useTranslation();
+  const name = useOriginName(origin, places);
 
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function OriginButton({ origin, onPress }) {
         numberOfLines={1}
         style={styles.label}
       >
-        {t(`explore.origins.${origin.type}`, { name: origin.name })}
+        {name ? t('explore.origins.town', { name }) : t(`explore.origins.${origin.type}`)}
       </IconText>
       <Icon name="chevron-down" size={16} color={colors.link} />
     </Touchable>

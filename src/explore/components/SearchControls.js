@@ -18,7 +18,8 @@ export function SearchControls({ explore, inputRef, trailing }) {
         <SearchField
           ref={inputRef}
           value={searchField.text}
-          placeholder={t('explore.search')}
+          accessibilityLabel={t('explore.search')}
+          placeholder={trailing ? t('explore.searchShort') : t('explore.search')}
           onChangeText={searchField.setText}
           onFocus={searchField.open}
           onSubmitEditing={searchField.close}

@@ -39,7 +39,7 @@ export const WeekendCard = memo(function WeekendCard({ place, onPress }) {
         )}
       </View>
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {getLocalizedName(place, language)}
         </Text>
         <View style={layout.row}>
@@ -57,5 +57,10 @@ const styles = StyleSheet.create({
   card: { width: WEEKEND_CARD_WIDTH },
   cover: { height: 100 },
   badge: { position: 'absolute', bottom: spacing.sm - 2, left: spacing.sm - 2 },
-  text: { paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
+  text: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm + 2,
+    paddingVertical: spacing.sm,
+  },
 });

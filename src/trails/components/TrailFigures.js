@@ -46,6 +46,6 @@ export const TrailFigures = memo(function TrailFigures({ trail }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  figure: { minWidth: '33.3%', paddingRight: spacing.sm },
+  figure: { width: '33.3%', paddingRight: spacing.sm },
   label: { fontSize: 12, lineHeight: 16 },
 });

@@ -50,7 +50,12 @@ export function TripsScreen({ navigation }) {
       header={
         <ScreenHeader title={t('trips.title')}>
           {!isKnownEmpty && (
-            <Button icon="plus" label={t('trips.newTrip')} onPress={() => openWizard()} />
+            <Button
+              icon="plus"
+              label={t('trips.newTripShort')}
+              accessibilityLabel={t('trips.newTrip')}
+              onPress={() => openWizard()}
+            />
           )}
         </ScreenHeader>
       }

@@ -1,26 +1,20 @@
-import { CATEGORIES } from '@embellie/domain/categories';
 import { TRIP_RADII_KM } from '@embellie/domain/trip';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../ui/Chip.js';
+import { CategoryChips } from '../../../explore/components/CategoryChips.js';
 import { ListGroup } from '../../../ui/ListGroup.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { SegmentedControl } from '../../../ui/SegmentedControl.js';
 import { Switch } from '../../../ui/Switch.js';
 import { Text } from '../../../ui/Text.js';
-import { categoryStyles, colors, spacing } from '../../../ui/theme.js';
+import { colors, spacing } from '../../../ui/theme.js';
 
 /** The trip form's inputs to the planner: radius, interests and little-known places. */
 export function PlanningFields() {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext();
   const radiusLabel = t('trips.form.radius', { destination: values.destName });
-
-  function toggleCategory(toggled) {
-    const isChosen = (category) => values.categories.includes(category) !== (category === toggled);
-    setFieldValue('categories', CATEGORIES.filter(isChosen));
-  }
 
   return (
     <>
@@ -42,18 +36,10 @@ export function PlanningFields() {
           </Text>
           <Text variant="secondary">{t('trips.form.interestsHint')}</Text>
         </View>
-        <View style={styles.chips}>
-          {CATEGORIES.map((category) => (
-            <Chip
-              key={category}
-              label={t(`categories.${category}`)}
-              icon={categoryStyles[category].icon}
-              iconColor={categoryStyles[category].color}
-              isSelected={values.categories.includes(category)}
-              onPress={() => toggleCategory(category)}
-            />
-          ))}
-        </View>
+        <CategoryChips
+          value={values.categories}
+          onChange={(categories) => setFieldValue('categories', categories)}
+        />
       </View>
       <ListGroup style={styles.field}>
         <ListRow
@@ -75,5 +61,4 @@ export function PlanningFields() {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, marginTop: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
