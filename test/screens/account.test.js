@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
+import account from '../../src/i18n/en/account.json';
 import { readDocument } from '../../src/services/readFirestore.js';
 import { createTestServices } from '../support/createTestServices.js';
+import { setOnline } from '../support/exploreArea.js';
 import {
   createTestEmail,
   openTab,
@@ -11,6 +14,8 @@ import {
   signUpTestUser,
   TEST_PASSWORD,
 } from '../support/renderApp.js';
+import { createTripFixture } from '../support/tripFixtures.js';
+import { renderTripDetail, renderTripsTab } from '../support/tripScreens.js';
 
 const fillField = async (label, text) => {
   const field = await screen.findByLabelText(label);
@@ -109,4 +114,74 @@ test('keeps the chosen language after a restart', async () => {
   await chooseFrench();
   await restartApp(services);
   expect(screen.getByLabelText('Profil')).toBeOnTheScreen();
+});
+
+test('signing in again at once restores the trips that signing out erased', async () => {
+  const trip = createTripFixture([], { id: randomUUID() });
+  const services = await renderTripsTab({ trips: [trip] });
+  const { email } = services.firebase.auth.currentUser;
+  await screen.findByText(trip.name);
+  await openTab('Profile');
+  await pressButton('Sign out');
+
+  await submitSignIn(email, TEST_PASSWORD);
+
+  await screen.findByText(email);
+  await openTab('Trips');
+  expect(await screen.findByText(trip.name)).toBeOnTheScreen();
+});
+
+describe('signing out with an unsent change', () => {
+  /** Removes a stop while offline, then presses Sign out. */
+  async function requestSignOut(services) {
+    const { trip } = await renderTripDetail([['Abbey', 'Bridge']], {}, services);
+    await setOnline(services, false);
+    await userEvent.press(screen.getByLabelText('Remove Abbey'));
+    await pressButton('Back');
+    await openTab('Profile');
+    await pressButton('Sign out');
+    return { trip, abbeyPath: `tripStops/${trip.id}_Abbey` };
+  }
+
+  async function switchAccount(services, email) {
+    await pressButton(account.unsent.confirm);
+    await setOnline(services, true);
+    await submitSignIn(email, TEST_PASSWORD);
+    await screen.findByText(email);
+  }
+
+  test('warns first', async () => {
+    const services = createTestServices();
+
+    await requestSignOut(services);
+
+    expect(screen.getByText(account.unsent.title)).toBeOnTheScreen();
+    expect(services.firebase.auth.currentUser).not.toBeNull();
+  });
+
+  test('leaves the next account nothing to see or to send', async () => {
+    const services = createTestServices();
+    const nextEmail = await createSignedOutAccount(services);
+    const { trip } = await requestSignOut(services);
+    const queuePrefix = `embellie/${services.firebase.auth.currentUser.uid}/writeQueue/`;
+
+    await switchAccount(services, nextEmail);
+
+    await openTab('Trips');
+    await screen.findByText('Plan your first trip.');
+    expect(screen.queryByText(trip.name)).toBeNull();
+    // Sending the entry would have removed it, whether the server accepted or refused it.
+    expect(await services.storage.getAllKeys()).toContainEqual(
+      expect.stringContaining(queuePrefix),
+    );
+  });
+
+  test('sends it when the same account signs in again', async () => {
+    const services = createTestServices();
+    const { abbeyPath } = await requestSignOut(services);
+
+    await switchAccount(services, services.firebase.auth.currentUser.email);
+
+    await waitFor(() => expect(readDocument(services, abbeyPath)).rejects.toThrow());
+  });
 });

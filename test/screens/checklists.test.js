@@ -4,7 +4,12 @@ import { createTestServices } from '../support/createTestServices.js';
 import { openTab, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { createStopPlace } from '../support/tripFixtures.js';
-import { getDate, openTrip, renderTripDetail } from '../support/tripScreens.js';
+import {
+  getDate,
+  openTrip,
+  renderFirstOfManyTrips,
+  renderTripDetail,
+} from '../support/tripScreens.js';
 import { setWeather } from '../support/weather.js';
 
 const DESTINATION = { lat: 55.9531, lon: -3.1883 };
@@ -57,6 +62,44 @@ test('sends a tick made offline when the connection returns', async () => {
 
   const path = `checklistItems/${services.firebase.auth.currentUser.uid}_trip_${trip.id}_swimsuit`;
   expect(await waitFor(() => readDocument(services, path))).toMatchObject({ checked: true });
+});
+
+describe('a tick with 100 trips of 30 days stored', () => {
+  async function openFirstChecklist() {
+    const opened = await renderFirstOfManyTrips();
+    await pressButton('Checklist');
+    for (const label of ['Kite', 'Tent']) {
+      await act(async () => fireEvent.changeText(screen.getByLabelText('Add an item'), label));
+      await pressButton('Add');
+    }
+    return opened;
+  }
+
+  test('re-renders only its row', async () => {
+    await openFirstChecklist();
+    // A render always replaces an element's props.
+    const propsBefore = new Set(screen.getAllByRole('checkbox').map(({ props }) => props));
+
+    await userEvent.press(screen.getByLabelText('Kite'));
+
+    const renderedRows = screen
+      .getAllByRole('checkbox')
+      .filter(({ props }) => !propsBefore.has(props));
+    expect(renderedRows.map(({ props }) => props.accessibilityLabel)).toEqual(['Kite']);
+  });
+
+  test("stores only that trip's checklist and its queue entry", async () => {
+    const { services, uid } = await openFirstChecklist();
+    const multiSet = jest.spyOn(services.storage, 'multiSet');
+
+    await userEvent.press(screen.getByLabelText('Kite'));
+
+    const keys = multiSet.mock.calls.flatMap(([pairs]) => pairs.map(([key]) => key));
+    expect(keys).toEqual([
+      `embellie/${uid}/checklists/trip_trip0`,
+      expect.stringContaining('/writeQueue/'),
+    ]);
+  });
 });
 
 test('keeps a deleted suggestion deleted after a restart', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createFakeMap } from '../support/createFakeMap.js';
 import {
@@ -8,6 +9,7 @@ import {
   FINE_DAY,
   LAKE,
   openExplore,
+  openMap,
   seedExploreArea,
   setOnline,
 } from '../support/exploreArea.js';
@@ -42,13 +44,6 @@ async function typeSearch(text) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-async function openMap(options) {
-  const services = await openExplore(options);
-  await findPlace(CASTLE);
-  await pressButton('Map');
-  return services;
-}
-
 describe('list', () => {
   test('shows the places within 25 km, nearest first', async () => {
     await openExplore();
@@ -79,6 +74,16 @@ describe('list', () => {
     await pressButton('Lake');
 
     await waitFor(() => expect(listResultNames()).toEqual(['Brume Lake']));
+  });
+
+  test('dismisses the keyboard, which would cover a filter sheet', async () => {
+    await openExplore();
+    await typeSearch('');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Type');
+
+    expect(dismiss).toHaveBeenCalled();
   });
 
   test('filters by good weather', async () => {
@@ -176,6 +181,17 @@ describe('location', () => {
     await pressButton('Use my location');
 
     expect(await findPlace(CASTLE)).toBeVisible();
+  });
+
+  test("names the nearest result's town, whatever the filters", async () => {
+    await openExplore({ position: DISTANT_CAVE });
+    await screen.findByText('Near Zéphyrville');
+
+    await pressButton('Type');
+    await pressButton('Beach');
+
+    await screen.findByText(NO_PLACES_MESSAGE);
+    expect(screen.getByText('Near Zéphyrville')).toBeOnTheScreen();
   });
 
   test('uses the searched town, also after a restart, when location is denied', async () => {

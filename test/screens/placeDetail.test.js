@@ -1,13 +1,18 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
+import { createFakeMap } from '../support/createFakeMap.js';
 import {
   CASTLE,
   findPlace,
   openExplore,
+  openMap,
   seedExploreArea,
   setOnline,
 } from '../support/exploreArea.js';
-import { pressButton, restartApp } from '../support/renderApp.js';
+import { findEnglishTexts } from '../support/findEnglishTexts.js';
+import { openTab, pressButton, restartApp } from '../support/renderApp.js';
+import { simulateAndroidBack } from '../support/simulateAndroidBack.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -87,3 +92,85 @@ test('says when a linked place no longer exists', async () => {
 
   expect(await screen.findByText('This place is no longer available.')).toBeVisible();
 });
+
+test('opens the place of a deep link from another tab, with Explore behind it', async () => {
+  const { linking } = await openExplore();
+  await openTab('Profile');
+
+  await act(async () => linking.receiveUrl(`embellie://place/${castleId}?from=share`));
+
+  expect(await screen.findByText('A keep above the river.')).toBeVisible();
+  await pressButton('Back');
+  expect(await findPlace(CASTLE)).toBeVisible();
+});
+
+test('acceptance 12: choosing French in Profile translates every tab and a place', async () => {
+  await openExplore();
+  await findPlace(CASTLE);
+  await openTab('Trips');
+  await openTab('Profile');
+  expect(findEnglishTexts()).toEqual(expect.arrayContaining(['Good weather', 'New trip']));
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Français' }));
+
+  expect(await screen.findByText('Langue')).toBeVisible();
+  await openTab('Voyages');
+  expect(screen.getByText('Nouveau voyage')).toBeVisible();
+  await openTab('Explorer');
+  expect(screen.getByText('Beau temps')).toBeVisible();
+  await userEvent.press(await findPlace(CASTLE));
+  expect(await screen.findByText(/^Meilleur jour/)).toBeVisible();
+  await screen.findAllByLabelText(/jours? de pluie/);
+  // The language switch names each language in that language.
+  expect(findEnglishTexts()).toEqual(['English']);
+});
+
+test('reports a screen that fails to render, and recovers on Retry', async () => {
+  const map = createFakeMap();
+  const errorReporter = { report: jest.fn() };
+  await openExplore({ map, errorReporter });
+  const row = await findPlace(CASTLE);
+  const { MapView } = map;
+  const error = new Error('The map failed to render');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  map.MapView = () => {
+    throw error;
+  };
+
+  await userEvent.press(row);
+
+  expect(await screen.findByText('Embellie ran into a problem')).toBeVisible();
+  expect(errorReporter.report).toHaveBeenCalledWith(error);
+  consoleError.mockRestore();
+  map.MapView = MapView;
+  await pressButton('Retry');
+  expect(await findPlace(CASTLE)).toBeVisible();
+});
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    test('closes the top sheet, then the map', async () => {
+      const pressBack = simulateAndroidBack();
+      await openMap();
+      await pressButton('Type');
+
+      await pressBack();
+      expect(screen.queryByLabelText('Done')).toBeNull();
+      expect(screen.getByTestId('explore-carousel')).toBeVisible();
+
+      await pressBack();
+      expect(screen.getByTestId('explore-results')).toBeVisible();
+    });
+
+    test('leaves a place without closing the map behind it', async () => {
+      const pressBack = simulateAndroidBack();
+      await openMap();
+      await userEvent.press(within(screen.getByTestId('explore-carousel')).getByText(CASTLE.name));
+      await screen.findByLabelText('Add to trip');
+
+      await pressBack();
+
+      expect(screen.getByTestId('explore-carousel')).toBeVisible();
+    });
+  });
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../../src/services/readFirestore.js';
-import { openTab, pressButton, restartApp } from '../support/renderApp.js';
+import { openTab, pressButton, pressInstantly, restartApp } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { createStopPlace } from '../support/tripFixtures.js';
 import {
@@ -136,7 +136,7 @@ describe('moving a stop', () => {
   test('within its day changes the order', async () => {
     await renderTripDetail(DAYS, FUTURE_DATES);
 
-    await pressButton('Move Abbey');
+    await pressInstantly('Move Abbey');
     await pressButton('Later in the day');
 
     expect(listStopNames()).toEqual(['Bridge', 'Abbey']);
@@ -145,7 +145,7 @@ describe('moving a stop', () => {
   test('to another day puts it last there', async () => {
     await renderTripDetail(DAYS, FUTURE_DATES);
 
-    await pressButton('Move Abbey');
+    await pressInstantly('Move Abbey');
     await userEvent.press(await screen.findByText('Sat 20 June'));
 
     expect(listMarkerLabels()).toContain('Day 3, stop 2: Abbey');

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { createTestServices } from './createTestServices.js';
-import { renderApp } from './renderApp.js';
+import { pressButton, renderApp } from './renderApp.js';
 import { seedCatalogue } from './seedCatalogue.js';
 import { setWeather } from './weather.js';
 
@@ -46,3 +46,10 @@ export const findPlace = ({ name }) =>
 
 export const setOnline = (services, isOnline) =>
   act(async () => services.connectivity.setOnline(isOnline));
+
+export async function openMap(options) {
+  const services = await openExplore(options);
+  await findPlace(CASTLE);
+  await pressButton('Map');
+  return services;
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { createUserWithEmailAndPassword, updateProfile } from 'firebase/auth';
 import { App } from '../../src/App.js';
 
@@ -27,9 +27,16 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
-export async function openTab(label) {
-  await userEvent.press(await screen.findByLabelText(label));
+/**
+ * Presses an element that also handles a long press. `userEvent.press` holds it for real time,
+ * which a busy machine can stretch into a long press.
+ */
+export async function pressInstantly(label) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(element));
 }
+
+export const openTab = pressInstantly;
 
 export async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
