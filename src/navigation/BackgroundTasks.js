@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 import { useUserDocumentSync } from '../account/hooks/useUserDocumentSync.js';
 import { watchSession } from '../account/services/session.js';
 import { useGuestChecklistAdoption } from '../checklists/hooks/useGuestChecklistAdoption.js';
+import { useContributorSync } from '../community/hooks/useContributorSync.js';
 import { useOfflineTasks } from '../offline/hooks/useOfflineTasks.js';
 import { useReminders } from '../reminders/hooks/useReminders.js';
 import { useServices } from '../services/ServicesContext.js';
@@ -23,6 +24,7 @@ export function BackgroundTasks() {
   // Refetches the queries that set `refetchOnFocus`.
   useForegroundEffect(() => store.dispatch(api.internalActions.onFocus()));
   useUserDocumentSync();
+  useContributorSync();
   useTripSync();
   useGuestChecklistAdoption();
   useOfflineTasks();

@@ -22,7 +22,9 @@ export function FormScreen({ title, subtitle, submitLabel, hasDraft, onSent, ...
   const { leaveWith, dialogProps } = useLeaveGuard(isSubmitting || (dirty && !hasDraft));
 
   async function sendForm() {
-    if (await submitForm()) leaveWith(onSent ?? navigation.goBack);
+    const isSent = await submitForm();
+    // The user can have left during an upload.
+    if (isSent && navigation.isFocused()) leaveWith(onSent ?? navigation.goBack);
   }
 
   return (
@@ -53,6 +55,6 @@ export function FormScreen({ title, subtitle, submitLabel, hasDraft, onSent, ...
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.page },
+  content: { gap: spacing.page, paddingTop: spacing.sm },
   footer: { flexDirection: 'column', alignItems: 'stretch' },
 });

@@ -4,11 +4,13 @@ import {
   decodeSubmissionTrack,
 } from '@embellie/domain/community/submissions';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { QUEUED_SERVER_TIMESTAMP } from '../../store/writeQueueSlice.js';
 import {
   usePrecheckSubmissionMutation,
   useSendWriteMutation,
 } from '../services/contributionsApi.js';
+import { draftCleared } from '../store/submissionDraftSlice.js';
 import { usePhotoUpload } from './usePhotoUpload.js';
 
 /**
@@ -17,6 +19,7 @@ import { usePhotoUpload } from './usePhotoUpload.js';
  */
 export function useSendSubmission(uid, submission) {
   const { language } = useTranslation().i18n;
+  const dispatch = useDispatch();
   const upload = usePhotoUpload();
   const [precheckSubmission, precheck] = usePrecheckSubmissionMutation();
   const [sendWrite, write] = useSendWriteMutation();
@@ -37,7 +40,9 @@ export function useSendSubmission(uid, submission) {
     const { data, error } = await precheckSubmission({ name, category, lat, lon });
     if (error || data.duplicate) return false;
     if (!(await upload.uploadPhotos(values.photos, { placeId: values.placeId }))) return false;
-    return !(await sendWrite(submissionWrite)).error;
+    if ((await sendWrite(submissionWrite)).error) return false;
+    if (!submission) dispatch(draftCleared());
+    return true;
   }
 
   return {

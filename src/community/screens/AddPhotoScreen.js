@@ -48,7 +48,7 @@ export function AddPhotoScreen({ route }) {
         <PhotosField
           maxCount={challengeId || replacedId ? 1 : MAX_SUBMISSION_PHOTOS}
           upload={upload}
-          hint={t('photos.hint')}
+          isUploadFinal
         />
         <ApprovalNotice />
       </FormScreen>

@@ -39,11 +39,6 @@ export function SubmitPlaceScreen({ account, navigation, route }) {
     submission ? toFormValues(submission) : assignPlaceId(selectDraft(store.getState())),
   );
 
-  function showResult() {
-    store.dispatch(draftCleared());
-    navigation.replace('MyContributions');
-  }
-
   const getModeProps = ({ resetForm }) =>
     submission
       ? { title: t('submissions.edit') }
@@ -51,7 +46,7 @@ export function SubmitPlaceScreen({ account, navigation, route }) {
           title: t('submissions.title'),
           subtitle: t('submissions.draftSaved'),
           hasDraft: true,
-          onSent: showResult,
+          onSent: () => navigation.replace('MyContributions'),
           headerAction: (
             <DraftStatus onDiscard={() => resetForm({ values: assignPlaceId(EMPTY_DRAFT) })} />
           ),

@@ -3,7 +3,11 @@ import { sampleProfile } from '@embellie/domain/trailProfile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
+import { DangerBanner } from '../../community/components/dangers/DangerBanner.js';
+import { DangerMarkers } from '../../community/components/dangers/DangerMarkers.js';
+import { ReportDangerButton } from '../../community/components/dangers/ReportDangerButton.js';
+import { toProfileMarkers } from '../../community/dangerStyles.js';
+import { useTrailDangers } from '../../community/hooks/useTrailDangers.js';
 import { DirectionsButton } from '../../directions/components/DirectionsButton.js';
 import { FollowTrailButton } from '../../directions/components/FollowTrailButton.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -29,13 +33,19 @@ const LONG_NAME_LENGTH = 40;
 export function TrailPage({ place, trail, segments, profile, onBack }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
+  const dangers = useTrailDangers(trail.placeId, profile);
   const [cursorM, setCursorM] = useState(null);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   useScreenBackHandler(isMapExpanded, () => setIsMapExpanded(false));
 
   const name = place ? getLocalizedName(place, language) : t('trails.title');
   const elevationCard = (
-    <ElevationCard profile={profile} cursorM={cursorM} onCursorChange={setCursorM} />
+    <ElevationCard
+      profile={profile}
+      cursorM={cursorM}
+      onCursorChange={setCursorM}
+      markers={toProfileMarkers(dangers)}
+    />
   );
 
   return (
@@ -47,6 +57,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
         onToggleExpanded={() => setIsMapExpanded(!isMapExpanded)}
         onBack={onBack}
       >
+        <DangerMarkers dangers={dangers} />
         {cursorM !== null && <CursorMarker coordinate={sampleProfile(profile, cursorM)} />}
       </TrailMap>
       {isMapExpanded ? (
@@ -66,6 +77,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
             </Text>
             <DifficultyBadge difficulty={trail.difficulty} />
           </View>
+          <DangerBanner dangers={dangers} />
           <TrailNotices trail={trail} />
           <Card style={styles.figures}>
             <TrailFigures trail={trail} />
@@ -81,6 +93,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
         </ScrollView>
       )}
       <Footer>
+        <ReportDangerButton placeId={trail.placeId} style={layout.fill} />
         <DirectionsButton place={place} />
       </Footer>
     </View>

@@ -8,14 +8,19 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
 import { FormField } from '../FormField.js';
 import { PhotoTile } from './PhotoTile.js';
 
-/** The Formik field `photos`, with at most `maxCount` of them. `upload` is a `usePhotoUpload()`. */
-export function PhotosField({ maxCount, upload, hint }) {
+/**
+ * The Formik field `photos`, with at most `maxCount` of them. `upload` is a `usePhotoUpload()`.
+ * With `isUploadFinal`, an uploaded photo is already a contribution and cannot be removed.
+ */
+export function PhotosField({ maxCount, upload, isUploadFinal }) {
   const { t } = useTranslation();
   const { values, setValues, isSubmitting } = useFormikContext();
   const { photos } = values;
   const updatePhotos = (update) =>
     setValues((current) => ({ ...current, photos: update(current.photos).slice(0, maxCount) }));
   const removePhoto = (photo) => updatePhotos((all) => all.filter(({ id }) => id !== photo.id));
+  const isRemovable = (photo) =>
+    !isSubmitting && !(isUploadFinal && upload.getPhotoStatus(photo) === 'uploaded');
   const { isPicking, takePhoto, choosePhotos } = usePhotoPicker((picked) =>
     updatePhotos((all) => [...all, ...picked]),
   );
@@ -25,7 +30,7 @@ export function PhotosField({ maxCount, upload, hint }) {
     <FormField
       name="photos"
       label={t('photos.fieldLabel', { photoCount: photos.length, maxCount })}
-      hint={hint}
+      hint={t('photos.hint')}
     >
       {photos.length > 0 && (
         <View style={styles.grid}>
@@ -35,7 +40,7 @@ export function PhotosField({ maxCount, upload, hint }) {
               photo={photo}
               number={index + 1}
               status={upload.getPhotoStatus(photo)}
-              onRemove={isSubmitting ? undefined : () => removePhoto(photo)}
+              onRemove={isRemovable(photo) && (() => removePhoto(photo))}
               style={maxCount === 1 ? styles.wideTile : styles.tile}
             />
           ))}

@@ -11,7 +11,7 @@ const COUNTED_LISTS = ['ownSubmissions', 'ownReviews', 'ownPhotos'];
 function ContributionCount({ listName, uid }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { currentData: count } = useCountPublishedQuery(
+  const { data: count } = useCountPublishedQuery(
     { listName, uid },
     { skip: !useIsFocused(), refetchOnMountOrArgChange: true },
   );

@@ -34,7 +34,7 @@ export function SubmissionFields({ upload, center }) {
         }))}
       />
       <LocationFields center={center} />
-      <PhotosField maxCount={MAX_SUBMISSION_PHOTOS} upload={upload} hint={t('photos.hint')} />
+      <PhotosField maxCount={MAX_SUBMISSION_PHOTOS} upload={upload} />
       <FormTextField
         name="description"
         label={t('submissions.description')}
