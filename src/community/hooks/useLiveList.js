@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { useIsOnline } from '../../store/useIsOnline.js';
+import { useSelector } from 'react-redux';
+import { selectIsConnectionUsable } from '../../store/connectivitySlice.js';
 import { LISTS } from '../services/listQueries.js';
 import { useGetListQuery } from '../services/listsApi.js';
 
@@ -26,13 +27,13 @@ export function useLiveList(listName, parameters) {
 }
 
 function useListState(list, { error, isFetching, refetch }) {
-  const isOnline = useIsOnline();
+  const isConnected = useSelector(selectIsConnectionUsable);
   return {
     items: list?.items ?? NO_ITEMS,
     isLoaded: Boolean(list),
     isFetching,
     error: isFetching ? undefined : error,
-    staleSince: list && (list.storedAt || !isOnline) ? list.updatedAt : null,
+    staleSince: list && (list.storedAt || !isConnected) ? list.updatedAt : null,
     refetch,
   };
 }

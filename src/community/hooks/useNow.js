@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../services/ServicesContext.js';
+import { useForegroundEffect } from '../../services/useForegroundEffect.js';
 
 /** Returns the time. It advances every minute, on return to the foreground and at `deadlines`. */
 export function useNow(deadlines = []) {
@@ -13,14 +13,11 @@ export function useNow(deadlines = []) {
     ...deadlines.filter((deadline) => deadline > reading.now),
   );
 
+  useForegroundEffect(() => setReading({ now: clock.now() }));
+
   useEffect(() => {
-    const readClock = () => setReading({ now: clock.now() });
-    const timer = setTimeout(readClock, nextReadingAt - clock.now());
-    const subscription = AppState.addEventListener('change', readClock);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
+    const timer = setTimeout(() => setReading({ now: clock.now() }), nextReadingAt - clock.now());
+    return () => clearTimeout(timer);
   }, [clock, reading, nextReadingAt]);
 
   return reading.now;

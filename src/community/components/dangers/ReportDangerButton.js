@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button.js';
 import { useOpenContributionForm } from '../../hooks/useContributorAction.js';
 
-export function ReportDangerButton({ placeId, style }) {
+/** `isCompact` shortens the label to share a row with another button. */
+export function ReportDangerButton({ placeId, isCompact, style }) {
   const { t } = useTranslation();
   const openReportDanger = useOpenContributionForm('ReportDanger');
 
@@ -10,7 +11,8 @@ export function ReportDangerButton({ placeId, style }) {
     <Button
       variant="secondary"
       icon="alert-outline"
-      label={t('dangers.report')}
+      label={isCompact ? t('dangers.reportShort') : t('dangers.report')}
+      accessibilityLabel={t('dangers.report')}
       onPress={() => openReportDanger({ placeId })}
       style={style}
     />
