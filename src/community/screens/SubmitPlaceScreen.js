@@ -15,7 +15,7 @@ import { DuplicateSheet } from '../components/submissions/DuplicateSheet.js';
 import { SubmissionFields } from '../components/submissions/SubmissionFields.js';
 import { createValidator } from '../createValidator.js';
 import { useSendSubmission } from '../hooks/useSendSubmission.js';
-import { draftCleared, EMPTY_DRAFT, selectDraft } from '../store/submissionDraftSlice.js';
+import { EMPTY_DRAFT, selectDraft } from '../store/submissionDraftSlice.js';
 
 const validateSubmission = createValidator(
   submissionSchema.shape({ hasConsent: boolean().isTrue('consentRequired') }),
