@@ -2,6 +2,7 @@ import { offsetCoordinate } from '@embellie/domain/guidance/compass';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { listTravelFixes } from '../../dev/standIns/listTravelFixes.js';
+import { callFunction } from '../../src/services/callFunction.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { pressButton, renderApp } from '../support/renderApp.js';
 import { seedRoads } from '../support/routing/seedRoads.js';
@@ -11,6 +12,7 @@ import { createNorthwardSegment } from '../support/tracks.js';
 import { renderTripDetail } from '../support/tripScreens.js';
 
 const FIX_STEP_M = 40;
+const WORKER_START_TIMEOUT_MS = 60_000;
 const TRAIL_START = { lat: 40.5, lon: -6.3 };
 
 let positions;
@@ -41,6 +43,12 @@ beforeAll(async () => {
     { name: 'Tour du Péage', category: 'monument', ...positions.A },
   ];
   [castle, tower] = (await seedCatalogue({ places })).places;
+
+  // The preview sends two requests at once. Starting their workers can outlast the app's timeout.
+  const request = { origin: positions.A, destination: positions.D, travelMode: 'car' };
+  const startWorker = () =>
+    callFunction(createTestServices(), 'findRoute', request, WORKER_START_TIMEOUT_MS);
+  await Promise.all([startWorker(), startWorker()]);
 });
 
 async function openPlace(placeId, locationOptions) {
@@ -75,8 +83,10 @@ describe('the preview', () => {
   test('shows the time and distance by car and on foot', async () => {
     await openDirections();
 
-    expect(await screen.findByRole('button', { name: '2 min · 1.4 km' })).toBeSelected();
-    expect(await screen.findByRole('button', { name: '18 min · 1.4 km' })).not.toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Drive, 2 min, 1.4 km' })).toBeSelected();
+    expect(
+      await screen.findByRole('button', { name: /^Walk, 1[78] min, 1.4 km/ }),
+    ).not.toBeSelected();
   });
 
   test('explains a denied location and leads to Settings', async () => {

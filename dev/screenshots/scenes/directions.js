@@ -21,13 +21,13 @@ async function openPlace({ open, page }, name, options) {
 }
 
 async function openDirections(preview, name, options) {
-  const place = await openPlace(preview, name, options);
+  await openPlace(preview, name, options);
   await preview.pressButton(preview.t('directions.title'));
-  return place;
 }
 
-/** Returns the fixes of the drive to `place`, and a getter of the last one before a step. */
-async function planDrive({ lat, lon }) {
+/** Routes to the place `name`, and returns a getter of the fix before the last step of a type. */
+async function planDrive(name) {
+  const { lat, lon } = await findDemoPlace(name);
   const request = { origin: ANNECY, destination: { lat, lon }, travelMode: 'car' };
   const { polyline, steps } = await callFunction('findRoute', request);
   const points = decodeRouteGeometry(polyline);
@@ -52,7 +52,8 @@ export const scenes = {
   async drive(preview) {
     const { moveTo, pressButton, t } = preview;
     const capture = createMapCapture(preview);
-    const getFixBefore = await planDrive(await openDirections(preview, CASTLE));
+    const getFixBefore = await planDrive(CASTLE);
+    await openDirections(preview, CASTLE);
     await capture('preview');
     await pressButton(t('directions.start'));
     await capture('start');
@@ -77,7 +78,8 @@ export const scenes = {
   async finalWalk(preview) {
     const { moveTo, pressButton, t } = preview;
     const capture = createMapCapture(preview);
-    const getFixBefore = await planDrive(await openDirections(preview, WATERFALL));
+    const getFixBefore = await planDrive(WATERFALL);
+    await openDirections(preview, WATERFALL);
     await capture('final-walk-preview');
     await pressButton(t('directions.start'));
     await moveTo(getFixBefore('walk', 120));

@@ -20,9 +20,17 @@ export function TravelModeTile({ travelMode, result: { route, error }, isSelecte
   const { t } = useTranslation();
   const { formatLength, formatTravelTime } = useTravelFormatters();
   const label = t(`directions.modes.${travelMode}`);
+  const figures = route
+    ? [formatTravelTime(route.durationS), formatLength(route.distanceM)]
+    : [t(getStatusKey(error))];
 
   return (
-    <Card isSelected={isSelected} onPress={() => onPress(travelMode)} style={styles.tile}>
+    <Card
+      accessibilityLabel={[label, ...figures].join(', ')}
+      isSelected={isSelected}
+      onPress={() => onPress(travelMode)}
+      style={styles.tile}
+    >
       <IconText
         icon={TRAVEL_MODE_ICONS[travelMode]}
         variant="label"
