@@ -6,7 +6,7 @@ import { computeFitBounds } from '../../map/regions.js';
 import { UserMarker } from '../../map/UserMarker.js';
 import { layout } from '../../ui/layout.js';
 import { StatusBarShade } from '../../ui/StatusBarShade.js';
-import { spacing } from '../../ui/theme.js';
+import { spacing, TOUCH_TARGET } from '../../ui/theme.js';
 import { useFollowingCamera } from '../hooks/useFollowingCamera.js';
 import { PANEL_OVERLAP } from './BottomPanel.js';
 import { GuidanceControls } from './GuidanceControls.js';
@@ -14,6 +14,8 @@ import { HeadingMarker } from './HeadingMarker.js';
 
 // A constant, so that the camera does not shift when the banner changes height.
 const BANNER_CLEARANCE = 170;
+// The overview stays clear of the controls; equal sides keep the user centred.
+const MAP_PADDING = { left: TOUCH_TARGET, right: TOUCH_TARGET, bottom: PANEL_OVERLAP + spacing.xs };
 
 /**
  * A heading-up map that follows `pose` (`{ coordinate, heading }`), under `banner`.
@@ -33,7 +35,7 @@ export function GuidanceMap({ pose, zoom, overviewCoordinates, banner, isOutdoor
         isRotatable
         isOutdoor={isOutdoor}
         initialBounds={computeFitBounds([pose.coordinate])}
-        padding={{ top: top + BANNER_CLEARANCE, bottom: PANEL_OVERLAP + spacing.xs }}
+        padding={{ ...MAP_PADDING, top: top + BANNER_CLEARANCE }}
         attributionSide="left"
       >
         {children}
