@@ -2,7 +2,7 @@
 export { getTile } from './tiles/index.js';
 export { getClimate, getForecast } from './weather/index.js';
 export { cleanUpDeletedTrip } from './trips/index.js';
-export { findRoute, measureRouteLegs } from './routing/index.js';
+export { findRoute } from './routing/index.js';
 export { listTripCandidates, searchPlaces, searchTowns } from './search/index.js';
 export { checkConnection, getAreaManifest, getOfflinePack } from './offline/index.js';
 export { cleanUpDeletedPhoto, getPhoto, uploadPhoto } from './photos/index.js';

@@ -1,7 +1,14 @@
 import { getFunctionsUrl } from '../backend/functionsClient.js';
 
 // The functions behind the first screens. The others start on their first call.
-const CALLABLE_NAMES = ['searchPlaces', 'searchTowns', 'listTripCandidates', 'getForecast'];
+const CALLABLE_NAMES = [
+  'searchPlaces',
+  'searchTowns',
+  'listTripCandidates',
+  'getForecast',
+  'getClimate',
+  'findRoute',
+];
 const EMPTY_CALL = {
   method: 'POST',
   headers: { 'Content-Type': 'application/json' },

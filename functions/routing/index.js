@@ -4,4 +4,3 @@ import { defineCallable } from '../shared/defineCallable.js';
 const OPTIONS = { memory: '2GiB', concurrency: 8, maxInstances: 10, timeoutSeconds: 30 };
 
 export const findRoute = defineCallable(OPTIONS, () => import('./findRoute.js'));
-export const measureRouteLegs = defineCallable(OPTIONS, () => import('./measureRouteLegs.js'));

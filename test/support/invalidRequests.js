@@ -18,7 +18,6 @@ export const CALLABLE_PARAMETERS = {
     required: { ...AREA, dayCount: 3 },
     optional: { categories: ['lake'], preferLittleKnown: true },
   },
-  measureRouteLegs: { required: { stops: [POSITION, POSITION], travelMode: 'foot' } },
   moderateContent: {
     required: { targetType: 'photo', targetId: 'photo-1', action: 'publish' },
     optional: { revision: 1, note: 'Checked.' },

@@ -64,15 +64,6 @@ function finishSteps(steps, points) {
   }
 }
 
-/** Returns the `{ distanceM, durationS }` of the result of `planLegs`. */
-export function computeTotals(plannedLegs) {
-  const parts = plannedLegs.flatMap((leg) => leg.sections ?? leg);
-  return {
-    distanceM: Math.round(sumDistanceM(parts)),
-    durationS: Math.round(sumDurationS(parts)),
-  };
-}
-
 /** Builds the geometry, steps and legs of a route from the result of `planLegs`. */
 export function assembleRoute(plannedLegs, travelMode) {
   const points = [];

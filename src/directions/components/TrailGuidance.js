@@ -3,6 +3,9 @@ import { prepareTrail } from '@embellie/domain/guidance/trailProgress';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DangerMarkers } from '../../community/components/dangers/DangerMarkers.js';
+import { toProfileMarkers } from '../../community/dangerStyles.js';
+import { useTrailDangers } from '../../community/hooks/useTrailDangers.js';
 import { ElevationProfile } from '../../trails/components/ElevationProfile.js';
 import { TrackLayer } from '../../trails/components/TrackLayer.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
@@ -27,6 +30,7 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
   const { formatLength, formatTravelTime, formatArrivalTime } = useTravelFormatters();
   const { fix } = liveFix;
   const trail = useMemo(() => prepareTrail(profile), [profile]);
+  const dangers = useTrailDangers(place.id, profile);
   const progress = useTrailProgress(trail, fix);
   const { status, line, match, profileM, nearestPoint } = progress;
   const heading = useHeading(fix, nearestPoint !== null);
@@ -64,6 +68,7 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
         banner={banner}
       >
         <TrackLayer segments={segments} isLoop={isLoop} lineWidth={GUIDANCE_LINE_WIDTH} />
+        <DangerMarkers dangers={dangers} />
       </GuidanceMap>
       <GuidanceBar
         position={fix}
@@ -76,6 +81,7 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
           <ElevationProfile
             profile={profile}
             height={PROFILE_HEIGHT}
+            markers={toProfileMarkers(dangers)}
             positionM={status === 'approaching' ? null : profileM}
           />
         ) : (

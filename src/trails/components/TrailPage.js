@@ -83,12 +83,12 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
             <TrailFigures trail={trail} />
           </Card>
           {elevationCard}
-          <FollowTrailButton place={place} />
           <SurfaceBar shares={trail.surfaceShares} />
           {/* The duration of a partial trail is too short to plan a start time on. */}
           {!trail.isPartial && (
             <DaylightAdvice finish={segments.at(-1).at(-1)} durationMin={trail.durationMin} />
           )}
+          <FollowTrailButton place={place} />
           <ExportGpxButton name={name} segments={segments} source={trail.source} />
         </ScrollView>
       )}
