@@ -7,6 +7,9 @@ import {
 } from '@embellie/domain/offline/area';
 import { formatTileKey, projectToWorld } from '@embellie/domain/tiles';
 
+// The tiles around a stop are at the highest zooms, where a tile holds less than the mean one.
+const STOP_TILE_SIZE_RATIO = 0.4;
+
 /** Lists the `{ bounds, detailLevel }` that an area has tiles for: itself, and its trip's stops. */
 export function listTileExtents({ bounds, detailLevel, trip }) {
   const stopExtents = (trip?.stopBounds ?? []).map((stopBounds) => ({
@@ -25,7 +28,8 @@ export function listRequiredTiles(area) {
 /** Adds the tiles around a trip's stops, which the manifest does not count, to its estimate. */
 export function estimateAreaBytes(area, { estimatedBytes, estimatedTileBytes, tileCount }) {
   const extraTileCount = listRequiredTiles(area).length - tileCount;
-  return Math.round(estimatedBytes + (extraTileCount * estimatedTileBytes) / tileCount);
+  const extraTileBytes = (STOP_TILE_SIZE_RATIO * estimatedTileBytes) / tileCount;
+  return Math.round(estimatedBytes + extraTileCount * extraTileBytes);
 }
 
 /**
@@ -51,7 +55,8 @@ export function estimateAddedBytes(area, manifest, otherAreas) {
   const isSaved = createTileMatcher(otherAreas.flatMap(listTileExtents));
   const sharedTileCount = listRequiredTiles(area).filter(isSaved).length;
   const meanTileBytes = manifest.estimatedTileBytes / manifest.tileCount;
-  return Math.round(estimateAreaBytes(area, manifest) - sharedTileCount * meanTileBytes);
+  const sharedBytes = Math.round(sharedTileCount * meanTileBytes);
+  return Math.max(0, estimateAreaBytes(area, manifest) - sharedBytes);
 }
 
 /** Returns the tile that best pictures an area: the central one, at the zoom where it nearly fits. */

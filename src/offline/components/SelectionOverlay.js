@@ -21,28 +21,31 @@ export function SelectionOverlay({ frame, isValid, onChange }) {
   }
 
   return (
-    <View
-      testID="selection-overlay"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      style={[StyleSheet.absoluteFill, styles.overlay]}
-    >
+    <>
       <View style={[StyleSheet.absoluteFill, styles.shade, shadeWidths]}>
         <View style={[styles.outline, !isValid && styles.invalidOutline]} />
       </View>
-      {Object.keys(CORNERS).map((cornerName) => (
-        <CornerHandle
-          key={cornerName}
-          cornerName={cornerName}
-          frame={frame}
-          onMove={(offset) => handleMove(cornerName, offset)}
-        />
-      ))}
-    </View>
+      <View
+        testID="selection-overlay"
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+        style={[StyleSheet.absoluteFill, styles.handles]}
+      >
+        {Object.keys(CORNERS).map((cornerName) => (
+          <CornerHandle
+            key={cornerName}
+            cornerName={cornerName}
+            frame={frame}
+            onMove={(offset) => handleMove(cornerName, offset)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'box-none' },
+  // The handles stay above the map's attribution link, which would take their touches.
+  handles: { zIndex: 1, pointerEvents: 'box-none' },
   shade: { borderColor: colors.mapShade, pointerEvents: 'none' },
   outline: {
     flex: 1,

@@ -1,5 +1,6 @@
 import { getPhotoUrl } from '@embellie/domain/community/photos';
 import { decodePack } from '@embellie/domain/offline/pack';
+import { storeTrailDangers } from '../../community/services/storeTrailDangers.js';
 import { toRequestError } from '../../services/requestErrors.js';
 import { forecastApi } from '../../weather/services/forecastApi.js';
 import { DownloadError } from '../download/DownloadError.js';
@@ -59,6 +60,6 @@ export const createAreaClient = (signal) => (dispatch, getState, extra) => {
       return (await dispatch(request)).data ?? null;
     },
 
-    storeDangers: async () => {},
+    storeDangers: (trailIds) => storeTrailDangers(extra, trailIds).catch(throwRequestFailure),
   };
 };
