@@ -1,17 +1,18 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openIsolatedDatabase } from '../support/openIsolatedDatabase.js';
 import { runImporter } from '../support/runImporter.js';
+import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
+const context = setUpIsolatedDatabase();
 let database;
 let directory;
 
 beforeEach(async () => {
-  database = openIsolatedDatabase();
+  database = context.database;
   directory = await mkdtemp(join(tmpdir(), 'embellie-import-'));
 });
-afterEach(() => Promise.all([database.terminate(), rm(directory, { recursive: true })]));
+afterEach(() => rm(directory, { recursive: true }));
 
 async function writeLines(fileName, lines) {
   const path = join(directory, fileName);

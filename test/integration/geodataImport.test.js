@@ -9,21 +9,22 @@ import { activateDataset, readActiveDataset } from '../../functions/datasets/act
 import { createFirestoreCellStore } from '../../functions/datasets/firestoreCellStore.js';
 import { importGeodataFiles } from '../../importer/osm/importGeodataFiles.js';
 import { writeHgtFile } from '../support/hgtFiles.js';
-import { openIsolatedDatabase } from '../support/openIsolatedDatabase.js';
+import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 import { createNorthwardSegment } from '../support/tracks.js';
 
 const SILENT_PROGRESS = { start() {}, update() {}, stop() {} };
 
+const context = setUpIsolatedDatabase();
 let database;
 let directory;
 let clockMs;
 
 beforeEach(async () => {
-  database = openIsolatedDatabase();
+  database = context.database;
   directory = await mkdtemp(join(tmpdir(), 'embellie-test-'));
   clockMs = Date.parse('2027-06-01T00:00Z');
 });
-afterEach(() => Promise.all([database.terminate(), rm(directory, { recursive: true })]));
+afterEach(() => rm(directory, { recursive: true }));
 
 /** Writes an extract with the castle "Château NAME" and the 2 km trail "Tour NAME". */
 async function writeExtract(name, { lon = 6.1, firstId = 1 } = {}) {

@@ -10,6 +10,7 @@ import { listItemsNear } from '../../functions/catalogue/spatialIndex.js';
 import { findPlaces } from '../../functions/search/findPlaces.js';
 import { openIsolatedDatabase } from '../support/openIsolatedDatabase.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
+import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
 const CASTLE = { name: 'Château de Suscinio', category: 'castle', lat: 47.5125, lon: -2.7286 };
 const RECORD = { ...CASTLE, sourceName: 'first', sourceId: '1', popularity: 30 };
@@ -17,14 +18,15 @@ const OTHER_RECORD = { ...CASTLE, sourceName: 'second', sourceId: 'way/9' };
 const SUBMISSION = { ...CASTLE, source: 'user', authorId: 'author' };
 const PARIS = { lat: 48.85, lon: 2.35 };
 
+const context = setUpIsolatedDatabase();
 let database;
 let otherInstance;
 
 beforeEach(() => {
-  database = openIsolatedDatabase();
+  database = context.database;
   otherInstance = openIsolatedDatabase(database.projectId);
 });
-afterEach(() => Promise.all([database.terminate(), otherInstance.terminate()]));
+afterEach(() => otherInstance.terminate());
 
 async function importRecord(record) {
   return (await importPlaces(database, [record])).results[0];

@@ -1,10 +1,19 @@
 import { openIsolatedDatabase } from './openIsolatedDatabase.js';
 
+async function clearProject(projectId) {
+  const projectUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
+  const response = await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
+  const body = await response.text();
+  if (!response.ok) throw new Error(`Clearing ${projectId} failed: ${body}`);
+}
+
 /**
  * Returns a `{ database, now }` context that has an empty database for each test. No trigger runs
  * there, so a test calls the handlers itself. `advanceClock(ms)` moves `now` ahead of real time.
  */
 export function setUpIsolatedDatabase() {
+  // The emulator takes ten times longer to create a project than to clear one.
+  let projectId;
   let clockOffsetMs;
   const context = {
     now: () => Date.now() + clockOffsetMs,
@@ -16,9 +25,13 @@ export function setUpIsolatedDatabase() {
   };
   beforeEach(() => {
     clockOffsetMs = 0;
-    context.database = openIsolatedDatabase();
+    context.database = openIsolatedDatabase(projectId);
+    projectId = context.database.projectId;
   });
-  afterEach(() => context.database.terminate());
+  afterEach(async () => {
+    await context.database.terminate();
+    await clearProject(projectId);
+  });
   return context;
 }
 
