@@ -69,6 +69,14 @@ test('acceptance 1: a new account sees the empty state in Trips', async () => {
   expect(await screen.findByText('Plan your first trip.')).toBeOnTheScreen();
 });
 
+test('takes a place that is no town as the destination', async () => {
+  await renderTripsTab();
+
+  await chooseDestinationAndDates({ name: 'Remote castle' }, getDate(1), getDate(2));
+
+  expect(screen.getByText('When are you going to Remote castle?')).toBeOnTheScreen();
+});
+
 test('acceptance 2: a trip for next weekend has two days of stops within 10 km and a forecast', async () => {
   const nextSaturday = [1, 2, 3, 4, 5, 6, 7]
     .map(getDate)

@@ -31,8 +31,18 @@ function TownResults({ query, biasPosition, onSelect }) {
   return <IconText icon="map-search-outline">{t('explore.noTowns', { query })}</IconText>;
 }
 
-/** A field that finds a town. `children` show in place of results until a search starts. */
-export function TownSearch({ onSelect, biasPosition, placeholder, autoFocus, children }) {
+/**
+ * A field that finds a town. `children` show in place of results until a search starts, and
+ * `renderOtherResults(query)` follows the towns.
+ */
+export function TownSearch({
+  onSelect,
+  biasPosition,
+  placeholder,
+  autoFocus,
+  renderOtherResults,
+  children,
+}) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useSearchQuery(text);
@@ -50,6 +60,7 @@ export function TownSearch({ onSelect, biasPosition, placeholder, autoFocus, chi
       ) : (
         children
       )}
+      {Boolean(query) && renderOtherResults?.(query)}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { Text } from '../../../ui/Text.js';
 import { colors } from '../../../ui/theme.js';
 import { selectTrips } from '../../store/tripsSlice.js';
+import { PlaceDestinations } from './PlaceDestinations.js';
 
 const MAX_RECENT_COUNT = 5;
 
@@ -17,13 +18,18 @@ function listRecentDestinations(trips) {
   return [...new Map(entries).values()].slice(0, MAX_RECENT_COUNT);
 }
 
-/** Searches for a town, and offers the destinations of earlier trips while the field is empty. */
+/** Searches for a town or a place, and offers earlier destinations while the field is empty. */
 export function DestinationField({ onSelect }) {
   const { t } = useTranslation();
   const recentDestinations = listRecentDestinations(useSelector(selectTrips));
 
   return (
-    <TownSearch autoFocus placeholder={t('trips.form.searchTown')} onSelect={onSelect}>
+    <TownSearch
+      autoFocus
+      placeholder={t('trips.form.searchTown')}
+      onSelect={onSelect}
+      renderOtherResults={(query) => <PlaceDestinations query={query} onSelect={onSelect} />}
+    >
       {recentDestinations.length === 0 ? (
         <EmptyState
           icon="map-search-outline"
