@@ -9,7 +9,7 @@ const SELECTED_DAY_SIZE = 26;
 const OTHER_DAY_SIZE = 20;
 
 /** Lists the props of each StopMarker. The selected day's markers stay nearest to their places. */
-function layOutStops(trip, selectedIndex, zoom) {
+function layOutStops(trip, selectedIndex, viewport) {
   const markers = groupStopsByDay(trip).flatMap((stops, dayIndex) => {
     const isDaySelected = dayIndex === selectedIndex;
     const size = isDaySelected ? SELECTED_DAY_SIZE : OTHER_DAY_SIZE;
@@ -24,7 +24,7 @@ function layOutStops(trip, selectedIndex, zoom) {
   const markersByPriority = [...markers].sort((first, second) => second.size - first.size);
   const coordinates = spreadMarkers(
     markersByPriority.map(({ place, size }) => ({ coordinate: place, size })),
-    zoom,
+    viewport,
   );
   const coordinateByMarker = new Map(
     markersByPriority.map((marker, index) => [marker, coordinates[index]]),
@@ -37,8 +37,11 @@ function layOutStops(trip, selectedIndex, zoom) {
 
 /** Every stop in its day's colour, and the route of the selected `day` (from `useSelectedDay`). */
 export function TripLayer({ trip, day, onPressStop }) {
-  const { zoom } = useContext(MapContext).viewport;
-  const markers = useMemo(() => layOutStops(trip, day.dayIndex, zoom), [trip, day.dayIndex, zoom]);
+  const { viewport } = useContext(MapContext);
+  const markers = useMemo(
+    () => layOutStops(trip, day.dayIndex, viewport),
+    [trip, day.dayIndex, viewport],
+  );
 
   return (
     <>
