@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { createUser, fetchIdToken } from '../../dev/backend/users.js';
 import {
   grantModerator,
   seedImage,
@@ -6,7 +7,7 @@ import {
   seedUserDocument,
 } from '../../dev/community/writeContent.js';
 import { processImage } from '../../functions/photos/processImage.js';
-import { createUser, fetchIdToken, getDatabase } from './backend.js';
+import { getDatabase } from '../../functions/shared/firestore.js';
 
 export {
   castVote,

@@ -1,0 +1,64 @@
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { getDatabase } from '../../functions/shared/firestore.js';
+import { createContributor } from './community.js';
+import { createTestServices } from './createTestServices.js';
+import { openTab, pressButton, renderApp } from './renderApp.js';
+
+// Both platforms run on one backend, so each has its own longitudes and names.
+export const PLATFORM_LON_OFFSET = Platform.OS === 'ios' ? 0 : -1.5;
+export const addPlatformSuffix = (name) => `${name} ${Platform.OS}`;
+
+/** Starts the app signed in as `user`, by default a new contributor, on a loaded Profile. */
+export async function renderAsContributor({ user, ...overrides } = {}) {
+  const services = createTestServices(overrides);
+  const account = user ?? (await createContributor());
+  await signInWithEmailAndPassword(services.firebase.auth, account.email, account.password);
+  await renderApp(services);
+  await openTab('Profile');
+  await screen.findByText(account.email);
+  await screen.findAllByText('0');
+  return { services, user: account };
+}
+
+export async function openPlace(services, placeId) {
+  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
+  await screen.findByRole('button', { name: 'Add photo' });
+}
+
+export async function openProfileRow(name) {
+  await openTab('Profile');
+  await pressButton(new RegExp(`^${name}`));
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses the button `name` of the card whose heading is `title`. */
+export async function pressCardButton(title, name) {
+  let card = await screen.findByText(title);
+  while (!within(card).queryByRole('button', { name })) card = card.parent;
+  await userEvent.press(within(card).getByRole('button', { name }));
+}
+
+/** Also cuts Firestore's listeners off, as a lost connection does. */
+export function setConnected(services, isConnected) {
+  return act(async () => {
+    await (isConnected ? enableNetwork : disableNetwork)(services.firebase.db);
+    services.connectivity.setOnline(isConnected);
+  });
+}
+
+/** Returns the stored documents of `collectionName` that belong to `user`. */
+export async function listOwnDocuments(collectionName, { uid }) {
+  const { docs } = await getDatabase().collection(collectionName).where('userId', '==', uid).get();
+  return docs.map((document) => ({ id: document.id, ...document.data() }));
+}
