@@ -25,11 +25,16 @@ function buildBatch(db, writes) {
   return batch;
 }
 
-/** The rules refuse a second `create`, which is what a resend after a lost acknowledgement is. */
+/**
+ * The rules refuse a second `create`, which is what a resend after a lost acknowledgement is. Where
+ * another write can have taken the same path, the write's `identityFields` tell the two apart.
+ */
 async function isAlreadyCommitted(db, writes) {
   const createWrite = writes.find(({ type }) => type === 'create');
   if (!createWrite) return false;
-  return (await getDocFromServer(doc(db, createWrite.path))).exists();
+  const { path, data, identityFields = [] } = createWrite;
+  const snapshot = await getDocFromServer(doc(db, path));
+  return snapshot.exists() && identityFields.every((field) => snapshot.get(field) === data[field]);
 }
 
 /** Commits one write queue entry as the account `uid`. The SDK waits out a lost connection. */

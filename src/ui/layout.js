@@ -4,6 +4,8 @@ import { spacing } from './theme.js';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  // Buttons in a row share the spare width, so that the longer label does not wrap first.
+  grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   page: {
     flexGrow: 1,

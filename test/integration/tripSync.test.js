@@ -144,3 +144,19 @@ test('deleting a trip deletes its stops on the server', async () => {
   const stops = getDatabase().collection('tripStops').where('tripId', '==', tripId);
   await waitUntil(async () => expect((await stops.get()).size).toBe(0));
 });
+
+describe('a refused create whose path is taken', () => {
+  async function createReviewAgain(text) {
+    const path = `reviews/${uid}_beach`;
+    await getDatabase().doc(path).set({ userId: uid, status: 'rejected', text: 'First' });
+    return commit(uid, [{ type: 'create', path, data: { text }, identityFields: ['text'] }]);
+  }
+
+  test('counts as sent when the stored document is the same one', async () => {
+    await expect(createReviewAgain('First')).resolves.toBeUndefined();
+  });
+
+  test('is reported when the stored document is another one', async () => {
+    await expect(createReviewAgain('Second')).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+});

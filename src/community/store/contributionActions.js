@@ -26,7 +26,8 @@ export const acceptRules = () => (dispatch, getState) => {
 
 export const addReview = (placeId, values) => (dispatch, getState) => {
   const account = selectAccount(getState());
-  dispatch(enqueueWrite('create', buildReview({ account, placeId, ...values, createdAt })));
+  const write = buildReview({ account, placeId, ...values, createdAt });
+  dispatch(enqueueWrite('create', { ...write, identityFields: ['rating', 'text'] }));
 };
 
 export const editReview = (review, values) =>

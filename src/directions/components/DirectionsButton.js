@@ -16,7 +16,7 @@ export function DirectionsButton({ place, variant }) {
       label={t('directions.title')}
       isDisabled={!place}
       onPress={openDirections}
-      style={layout.fill}
+      style={layout.grow}
     />
   );
 }

@@ -93,7 +93,7 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
         </ScrollView>
       )}
       <Footer>
-        <ReportDangerButton isCompact placeId={trail.placeId} style={layout.fill} />
+        <ReportDangerButton isCompact placeId={trail.placeId} style={layout.grow} />
         <DirectionsButton place={place} />
       </Footer>
     </View>

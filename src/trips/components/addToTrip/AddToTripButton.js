@@ -24,7 +24,7 @@ export function AddToTripButton({ place }) {
         icon="plus"
         label={t('trips.add.title')}
         onPress={() => openSheet()}
-        style={layout.fill}
+        style={layout.grow}
       />
       {isOpen && <AddToTripSheet place={place} onNewTrip={openWizard} onClose={closeSheet} />}
     </>
