@@ -18,15 +18,17 @@ const openClients = [];
 
 const readPort = (variableName) => Number(process.env[variableName].split(':').at(-1));
 
-/** Returns the services of one simulated phone, connected to the test emulators. */
-export function createTestServices(overrides = {}) {
+export const getEmulatorPorts = () => ({
+  auth: readPort('FIREBASE_AUTH_EMULATOR_HOST'),
+  firestore: readPort('FIRESTORE_EMULATOR_HOST'),
+  functions: readPort('FUNCTIONS_HOST'),
+});
+
+/** Returns the services of one simulated phone, connected to the test emulators on `ports`. */
+export function createTestServices({ ports = getEmulatorPorts(), ...overrides } = {}) {
   const emulatorServices = createEmulatorServices({
     host: '127.0.0.1',
-    ports: {
-      auth: readPort('FIREBASE_AUTH_EMULATOR_HOST'),
-      firestore: readPort('FIRESTORE_EMULATOR_HOST'),
-      functions: readPort('FUNCTIONS_HOST'),
-    },
+    ports,
     persistence: inMemoryPersistence,
     appName: randomUUID(),
   });

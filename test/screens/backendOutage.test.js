@@ -1,0 +1,151 @@
+// The backend stops in the middle of each kind of write, while the phone still has a network.
+import { screen, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
+import { createContributor, createTestImage, seedPhoto } from '../support/community.js';
+import {
+  addPlatformSuffix,
+  fillField,
+  listOwnDocuments,
+  openPlace,
+  openProfileRow,
+  PLATFORM_LON_OFFSET,
+  pressCardButton,
+  pressControl,
+  renderAsContributor,
+} from '../support/communityScreens.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { openTab, pressButton, renderApp } from '../support/renderApp.js';
+import { seedCatalogue } from '../support/seedCatalogue.js';
+import { seedTrail } from '../support/seedTrail.js';
+import { startBackendProxy } from '../support/startBackendProxy.js';
+import { createNorthwardSegment } from '../support/tracks.js';
+import { renderTripDetail } from '../support/tripScreens.js';
+
+const POSITION = { lat: 53.2, lon: 12 + PLATFORM_LON_OFFSET };
+const NO_CONNECTION_MESSAGE = 'This needs a connection. Check yours and try again.';
+
+let backend;
+let castle;
+
+beforeAll(async () => {
+  // The SDK logs each broken stream.
+  setLogLevel('silent');
+  const place = { name: addPlatformSuffix('Burg Ausfall'), category: 'castle', ...POSITION };
+  [castle] = (await seedCatalogue({ places: [place] })).places;
+});
+beforeEach(async () => {
+  backend = await startBackendProxy();
+});
+afterEach(() => backend.close());
+
+async function renderContributor() {
+  const location = createSimulatedLocation({ position: POSITION });
+  const session = await renderAsContributor({ ports: backend.ports, location });
+  session.services.picker.image = await createTestImage();
+  return session;
+}
+
+async function renderTrip() {
+  const services = createTestServices({ ports: backend.ports });
+  await renderTripDetail([['Port', 'Market']], {}, services);
+  return services.firebase.auth.currentUser;
+}
+
+async function interrupt(action) {
+  await backend.stopDuring(action);
+  backend.restart();
+}
+
+function expectOwnDocuments(collectionName, user, expectedDocuments) {
+  return waitFor(async () =>
+    expect(await listOwnDocuments(collectionName, user)).toMatchObject(expectedDocuments),
+  );
+}
+
+describe('a write that needs no retry by the user', () => {
+  test('removes a trip stop', async () => {
+    const user = await renderTrip();
+    await interrupt(() => pressButton('Remove Port'));
+    await expectOwnDocuments('tripStops', user, [{ placeId: 'Market' }]);
+  });
+
+  test('ticks a checklist item', async () => {
+    const user = await renderTrip();
+    await pressButton('Checklist');
+    await interrupt(() => pressControl('checkbox', 'Comfortable shoes'));
+    await expectOwnDocuments('checklistItems', user, [{ checked: true }]);
+  });
+
+  test('sends a review', async () => {
+    const { services, user } = await renderContributor();
+    await openPlace(services, castle.id);
+    await pressButton('Write review');
+    await pressControl('radio', '4 stars');
+    await interrupt(() => pressButton('Send'));
+    await expectOwnDocuments('reviews', user, [{ rating: 4 }]);
+  });
+
+  test('sends a danger report', async () => {
+    const segments = [createNorthwardSegment([50, 60, 70], { stepM: 1000, start: POSITION })];
+    const placeId = await seedTrail({ name: addPlatformSuffix('Seeweg'), segments });
+    const { services, user } = await renderContributor();
+    await openPlace(services, placeId);
+    await pressButton('Report danger');
+    await pressButton('Fallen tree');
+    await screen.findByRole('button', { name: 'Move the pin' });
+    await interrupt(() => pressButton('Send'));
+    await expectOwnDocuments('dangerReports', user, [{ type: 'fallen_tree' }]);
+  });
+
+  test('casts a vote', async () => {
+    const author = await createContributor();
+    // Community Review is shared with the other tests, and lists its oldest item first.
+    await seedPhoto({ placeId: castle.id, author, createdAt: new Date(-Date.now()) });
+    const { user } = await renderContributor();
+    await openProfileRow('Community review');
+    await screen.findByText(castle.name);
+    await interrupt(() => pressCardButton(castle.name, 'Approve'));
+    await expectOwnDocuments('votes', user, [{ value: 'approve' }]);
+  });
+});
+
+describe('a form that keeps its content for a retry', () => {
+  async function failThenRetry(buttonName, retryButtonName = buttonName) {
+    await backend.stopDuring(() => pressButton(buttonName));
+    await screen.findByText(NO_CONNECTION_MESSAGE);
+    backend.restart();
+    await pressButton(retryButtonName);
+  }
+
+  test('signs in', async () => {
+    const { email, password } = await createContributor();
+    await renderApp(createTestServices({ ports: backend.ports }));
+    await openTab('Profile');
+    await pressButton('Sign in');
+    await fillField('Email', email);
+    await fillField('Password', password);
+    await failThenRetry('Sign in');
+    expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+
+  test('adds a photo', async () => {
+    const { services, user } = await renderContributor();
+    await openPlace(services, castle.id);
+    await pressButton('Add photo');
+    await pressButton('Library');
+    await failThenRetry('Send', 'Retry');
+    await expectOwnDocuments('photos', user, [{ placeId: castle.id }]);
+  });
+
+  test('submits a place', async () => {
+    const { user } = await renderContributor();
+    await openProfileRow('Submit a place');
+    await fillField('Name', 'Stiller Teich');
+    await pressButton('Lake');
+    await pressButton('Library');
+    await pressControl('checkbox', 'I agree to this check');
+    await failThenRetry('Submit');
+    await expectOwnDocuments('submissions', user, [{ name: 'Stiller Teich' }]);
+  });
+});
