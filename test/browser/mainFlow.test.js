@@ -51,6 +51,8 @@ test('a visitor finds a place, reads its weather, signs up and plans a trip', as
   await setWeather(CASTLES[0], { everyDay: { tMax: 23, precipMm: 0 } });
   const preview = await startPreview();
   const { open, page, pressButton, waitForText } = preview;
+  // This area has no roads, so each leg between stops is `not-found` and drawn straight.
+  preview.allowConsoleError(/404.*findRoute/);
 
   await open({ position: POSITION });
   await page.getByPlaceholder(/^Search/).fill('alder');

@@ -13,6 +13,7 @@ import { createFakeMap } from './createFakeMap.js';
 import { createFakePicker } from './createFakePicker.js';
 import { createMemoryStorage } from './createMemoryStorage.js';
 
+export const EMULATOR_HOST = '127.0.0.1';
 const ANNECY = { lat: 45.8992, lon: 6.1294 };
 const openClients = [];
 
@@ -27,7 +28,7 @@ export const getEmulatorPorts = () => ({
 /** Returns the services of one simulated phone, connected to the test emulators on `ports`. */
 export function createTestServices({ ports = getEmulatorPorts(), ...overrides } = {}) {
   const emulatorServices = createEmulatorServices({
-    host: '127.0.0.1',
+    host: EMULATOR_HOST,
     ports,
     persistence: inMemoryPersistence,
     appName: randomUUID(),

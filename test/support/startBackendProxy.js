@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { LOOPBACK_HOST } from '../../dev/project.js';
-import { getEmulatorPorts } from './createTestServices.js';
+import { EMULATOR_HOST, getEmulatorPorts } from './createTestServices.js';
 
 /**
  * Relays one simulated phone's connections to the emulators, so that its backend can stop while
@@ -18,7 +17,7 @@ export async function startBackendProxy() {
   }
 
   function relay(client, port) {
-    const upstream = connect(port, LOOPBACK_HOST);
+    const upstream = connect(port, EMULATOR_HOST);
     for (const [source, target] of [
       [client, upstream],
       [upstream, client],
@@ -35,7 +34,7 @@ export async function startBackendProxy() {
   const servers = [];
   const ports = {};
   for (const [name, port] of Object.entries(getEmulatorPorts())) {
-    const server = createServer((client) => relay(client, port)).listen(0, LOOPBACK_HOST);
+    const server = createServer((client) => relay(client, port)).listen(0, EMULATOR_HOST);
     await once(server, 'listening');
     servers.push(server);
     ports[name] = server.address().port;

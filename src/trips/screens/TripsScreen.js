@@ -31,6 +31,8 @@ export function TripsScreen({ navigation }) {
   );
   // Until a pull succeeds, a device without trips cannot tell that the account has none.
   const isKnownEmpty = trips.length === 0 && (pull.isUninitialized || Boolean(pull.currentData));
+  // Shown during the first pull, the button would vanish under a finger when the list is empty.
+  const hasHeaderAction = trips.length > 0 || (pull.isError && !isKnownEmpty);
 
   async function refresh() {
     if (pull.isUninitialized) return;
@@ -49,7 +51,7 @@ export function TripsScreen({ navigation }) {
     <Screen
       header={
         <ScreenHeader title={t('trips.title')}>
-          {!isKnownEmpty && (
+          {hasHeaderAction && (
             <Button
               icon="plus"
               label={t('trips.newTripShort')}
