@@ -27,12 +27,16 @@ const NO_CONNECTION_MESSAGE = 'This needs a connection. Check yours and try agai
 
 let backend;
 let castle;
+let museum;
 
 beforeAll(async () => {
   // The SDK logs each broken stream.
   setLogLevel('silent');
-  const place = { name: addPlatformSuffix('Burg Ausfall'), category: 'castle', ...POSITION };
-  [castle] = (await seedCatalogue({ places: [place] })).places;
+  const places = [
+    { name: addPlatformSuffix('Burg Ausfall'), category: 'castle', ...POSITION },
+    { name: addPlatformSuffix('Haus der Stimmen'), category: 'museum', ...POSITION },
+  ];
+  [castle, museum] = (await seedCatalogue({ places })).places;
 });
 beforeEach(async () => {
   backend = await startBackendProxy();
@@ -101,11 +105,11 @@ describe('a write that needs no retry by the user', () => {
   test('casts a vote', async () => {
     const author = await createContributor();
     // Community Review is shared with the other tests, and lists its oldest item first.
-    await seedPhoto({ placeId: castle.id, author, createdAt: new Date(-Date.now()) });
+    await seedPhoto({ placeId: museum.id, author, createdAt: new Date(-Date.now()) });
     const { user } = await renderContributor();
     await openProfileRow('Community review');
-    await screen.findByText(castle.name);
-    await interrupt(() => pressCardButton(castle.name, 'Approve'));
+    await screen.findByText(museum.name);
+    await interrupt(() => pressCardButton(museum.name, 'Approve'));
     await expectOwnDocuments('votes', user, [{ value: 'approve' }]);
   });
 });
@@ -145,7 +149,7 @@ describe('a form that keeps its content for a retry', () => {
     await pressButton('Lake');
     await pressButton('Library');
     await pressControl('checkbox', 'I agree to this check');
-    await failThenRetry('Submit');
+    await failThenRetry('Submit', 'Retry');
     await expectOwnDocuments('submissions', user, [{ name: 'Stiller Teich' }]);
   });
 });
