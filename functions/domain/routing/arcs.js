@@ -21,7 +21,11 @@ export function listEdgeArcs(edge) {
 }
 
 export function listOutgoingArcs(cell, node) {
-  return cell.nodeArcs.subarray(cell.nodeArcOffsets[node], cell.nodeArcOffsets[node + 1]);
+  const arcs = [];
+  for (let index = cell.nodeArcOffsets[node]; index < cell.nodeArcOffsets[node + 1]; index += 1) {
+    arcs.push(cell.nodeArcs[index]);
+  }
+  return arcs;
 }
 
 /**

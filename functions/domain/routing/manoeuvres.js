@@ -62,8 +62,9 @@ function describeJunction(previous, section, mode) {
   const costs = mode.getCosts(cell);
   const branches = [];
   for (const arc of listOutgoingArcs(cell, getTailNode(cell, section.arc))) {
+    if (arc === section.arc || costs[arc] === 0) continue;
     const angle = measureTurn(previous, { cell, arc });
-    if (arc === section.arc || costs[arc] === 0 || angle === U_TURN_ANGLE) continue;
+    if (angle === U_TURN_ANGLE) continue;
     const edge = getEdge(arc);
     branches.push({ angle, level: cell.edgeLevels[edge], flags: cell.edgeFlags[edge] });
   }

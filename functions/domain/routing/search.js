@@ -1,24 +1,25 @@
 import FlatQueue from 'flatqueue';
 import { computeBearing } from '../geo.js';
 import {
-  computeTurnAngle,
   getArcFraction,
   getEdge,
   getOppositeArc,
   isForwardArc,
   listEdgeArcs,
   readEdgeCoordinates,
-  U_TURN_ANGLE,
 } from './arcs.js';
 import { NODE_FLAGS } from './cellFormat.js';
 import { OUTSIDE_AREA, SearchArea } from './searchArea.js';
-import { computeTurnCost, followsRestriction, isTurnRestricted, U_TURN_COST } from './turnRules.js';
+import { FORBIDDEN_TURN, getTurnCost, listRestrictedArcs, U_TURN_COST } from './turnRules.js';
 
 const UNVISITED = 0;
 
-/** A label ends a path with `arc`. `start` and `end` are the snaps that cut that arc short. */
-function createLabel(cell, arc, cost, parent, start, end) {
-  return { cell, arc, cost, parent, start, end };
+/**
+ * A label ends a path with `arc`. `start` and `end` are the snaps that cut that arc short, and
+ * `level` is the one on which the path continues, which `pushLabel` sets.
+ */
+function createLabel(state, arc, cost, parent, start, end) {
+  return { state, cell: state.cell, arc, cost, parent, start, end, level: OUTSIDE_AREA };
 }
 
 function isAgainstHeading(snap, arc, headingDegrees) {
@@ -29,6 +30,21 @@ function isAgainstHeading(snap, arc, headingDegrees) {
   );
   const isEdgeAlongHeading = Math.abs(((bearing - headingDegrees + 540) % 360) - 180) <= 90;
   return isEdgeAlongHeading !== isForwardArc(arc);
+}
+
+/** Creates the search's record of `cell`: the best cost per slot and the destinations in it. */
+function createCellState(cell, mode, allDestinations) {
+  const slotCount = mode.hasTurnRules ? cell.arcHeads.length : cell.nodeLats.length;
+  const destinations = allDestinations.filter((snap) => snap.cell === cell);
+  const destinationEdges = new Uint8Array(cell.edgeLevels.length);
+  for (const { edge } of destinations) destinationEdges[edge] = 1;
+  return {
+    cell,
+    costs: mode.getCosts(cell),
+    bestCosts: new Int32Array(slotCount),
+    destinations,
+    destinationEdges,
+  };
 }
 
 /** A* from snapped origins to snapped destinations. */
@@ -44,12 +60,7 @@ class PathSearch {
   getCellState(cell) {
     let state = this.statesByCell.get(cell);
     if (state === undefined) {
-      const slotCount = this.mode.hasTurnRules ? cell.arcHeads.length : cell.nodeLats.length;
-      state = {
-        costs: this.mode.getCosts(cell),
-        bestCosts: new Int32Array(slotCount),
-        destinations: this.destinations.filter((snap) => snap.cell === cell),
-      };
+      state = createCellState(cell, this.mode, this.destinations);
       this.statesByCell.set(cell, state);
     }
     return state;
@@ -62,7 +73,11 @@ class PathSearch {
 
   pushLabel(label) {
     const { cell, arc, cost } = label;
-    this.queue.push(label, cost + this.area.estimateRemainingCost(cell, cell.arcHeads[arc]));
+    const { area } = this;
+    const node = cell.arcHeads[arc];
+    const destinationDistanceM = area.measureDistanceM(cell, node, area.destination);
+    label.level = area.selectLevel(cell, node, destinationDistanceM);
+    this.queue.push(label, cost + destinationDistanceM * area.minCostPerMetre);
   }
 
   /** Queues the paths that end at a destination on `arc`, entered at `start` or at its tail. */
@@ -72,7 +87,7 @@ class PathSearch {
       const share = getArcFraction(arc, end) - (start ? getArcFraction(arc, start) : 0);
       if (share < 0) continue;
       const cost = entryCost + Math.round(state.costs[arc] * share);
-      this.queue.push(createLabel(end.cell, arc, cost, parent, start, end), cost);
+      this.queue.push(createLabel(state, arc, cost, parent, start, end), cost);
     }
   }
 
@@ -84,47 +99,48 @@ class PathSearch {
       const entryCost = mustTurn ? U_TURN_COST : 0;
       const cost = entryCost + Math.round(state.costs[arc] * (1 - getArcFraction(arc, start)));
       this.pushArrivals(state, arc, entryCost, null, start);
-      this.pushLabel(createLabel(start.cell, arc, cost, null, start, null));
+      this.pushLabel(createLabel(state, arc, cost, null, start, null));
     }
   }
 
-  isSuperseded({ cell, arc, cost, parent }) {
-    return parent !== null && cost > this.getCellState(cell).bestCosts[this.getSlot(cell, arc)];
+  isSuperseded({ state, cell, arc, cost, parent }) {
+    return parent !== null && cost > state.bestCosts[this.getSlot(cell, arc)];
   }
 
-  getTurnCost(label, cell, node, arc) {
-    if (!this.mode.hasTurnRules) return 0;
-    const flags = cell.nodeFlags[node];
-    if (flags & NODE_FLAGS.turnRestriction && isTurnRestricted(label, cell, node, arc)) {
-      return Infinity;
-    }
-    const backBearing = label.cell.arcBearings[getOppositeArc(label.arc)];
-    const angle = computeTurnAngle(backBearing, cell.arcBearings[arc]);
-    if (angle === U_TURN_ANGLE && !followsRestriction(label)) return Infinity;
-    return computeTurnCost(angle, flags);
-  }
-
-  relaxArc(state, label, cell, arc, entryCost) {
-    if (state.destinations.length > 0) this.pushArrivals(state, arc, entryCost, label, null);
-    if (cell.nodeFlags[cell.arcHeads[arc]] & this.mode.blockedFlag) return;
-    const cost = entryCost + state.costs[arc];
+  relaxArc(state, label, arc, entryCost) {
+    const { cell, costs, bestCosts, destinationEdges } = state;
+    if (destinationEdges[getEdge(arc)] === 1) this.pushArrivals(state, arc, entryCost, label, null);
+    const cost = entryCost + costs[arc];
     const slot = this.getSlot(cell, arc);
-    const bestCost = state.bestCosts[slot];
-    if (bestCost !== UNVISITED && bestCost <= cost) return;
-    state.bestCosts[slot] = cost;
-    this.pushLabel(createLabel(cell, arc, cost, label, null, null));
+    if (bestCosts[slot] !== UNVISITED && bestCosts[slot] <= cost) return;
+    if (cell.nodeFlags[cell.arcHeads[arc]] & this.mode.blockedFlag) return;
+    bestCosts[slot] = cost;
+    this.pushLabel(createLabel(state, arc, cost, label, null, null));
+  }
+
+  /** Returns the arcs that restrictions forbid at `node`, or null at the many nodes without any. */
+  findRestrictedArcs(label, cell, node) {
+    const isRestricted =
+      this.mode.hasTurnRules && cell.nodeFlags[node] & NODE_FLAGS.turnRestriction;
+    return isRestricted ? listRestrictedArcs(label, cell, node) : null;
   }
 
   /** Extends the path of `label` along each arc of `minLevel` or above that leaves `node`. */
-  expandNode(label, cell, node, minLevel) {
-    if (cell.nodeFlags[node] & this.mode.blockedFlag) return;
-    const state = this.getCellState(cell);
-    const { nodeArcOffsets, nodeArcs, edgeLevels } = cell;
-    for (let index = nodeArcOffsets[node]; index < nodeArcOffsets[node + 1]; index += 1) {
+  expandNode(label, state, node, minLevel) {
+    const { hasTurnRules, blockedFlag } = this.mode;
+    const { cell, costs } = state;
+    const { nodeArcOffsets, nodeArcs, arcBearings, edgeLevels } = cell;
+    const flags = cell.nodeFlags[node];
+    if (flags & blockedFlag) return;
+    const backBearing = label.cell.arcBearings[getOppositeArc(label.arc)];
+    const restrictedArcs = this.findRestrictedArcs(label, cell, node);
+    const endIndex = nodeArcOffsets[node + 1];
+    for (let index = nodeArcOffsets[node]; index < endIndex; index += 1) {
       const arc = nodeArcs[index];
-      if (state.costs[arc] === 0 || edgeLevels[getEdge(arc)] < minLevel) continue;
-      const turnCost = this.getTurnCost(label, cell, node, arc);
-      if (turnCost !== Infinity) this.relaxArc(state, label, cell, arc, label.cost + turnCost);
+      if (costs[arc] === 0 || edgeLevels[getEdge(arc)] < minLevel) continue;
+      if (restrictedArcs?.includes(arc)) continue;
+      const turnCost = hasTurnRules ? getTurnCost(label, flags, arcBearings[arc] - backBearing) : 0;
+      if (turnCost !== FORBIDDEN_TURN) this.relaxArc(state, label, arc, label.cost + turnCost);
     }
   }
 
@@ -136,7 +152,9 @@ class PathSearch {
     const { cell, arc } = label;
     for (let cellLevel = level; cellLevel >= Math.min(level, cell.level); cellLevel -= 1) {
       const location = await graph.locateNode(cellLevel, cell, cell.arcHeads[arc]);
-      if (location) return this.expandNode(label, location.cell, location.node, level);
+      if (location) {
+        return this.expandNode(label, this.getCellState(location.cell), location.node, level);
+      }
     }
   }
 
@@ -146,11 +164,10 @@ class PathSearch {
       if (label.end !== null) return label;
       if (this.isSuperseded(label)) continue;
       if (graph.countStep()) await graph.yieldControl();
-      const { cell } = label;
+      const { cell, level } = label;
       const node = cell.arcHeads[label.arc];
-      const level = this.area.selectLevel(cell, node);
       if (level === cell.level && node < cell.innerNodeCount) {
-        this.expandNode(label, cell, node, level);
+        this.expandNode(label, label.state, node, level);
       } else if (level !== OUTSIDE_AREA) {
         await this.expandAcrossCells(graph, label, level);
       }

@@ -21,7 +21,8 @@ export class SearchArea {
       lat: toMicrodegrees(destination.lat),
       lon: toMicrodegrees(destination.lon),
     };
-    this.levelRadiiM = levelRadiiM;
+    this.localRadiusM = levelRadiiM[LOCAL_LEVEL];
+    this.regionalRadiusM = levelRadiiM[REGIONAL_LEVEL];
     this.minCostPerMetre = computeTravelTimeS(1, mode.maxSpeedKmh) * DECISECONDS_PER_SECOND;
     this.maxDetourM =
       MAX_DETOUR_RATIO * computeDistanceM(origin, destination) + mode.detourAllowanceM;
@@ -33,17 +34,12 @@ export class SearchArea {
     return Math.sqrt(north * north + east * east);
   }
 
-  estimateRemainingCost(cell, node) {
-    return this.measureDistanceM(cell, node, this.destination) * this.minCostPerMetre;
-  }
-
   /** Returns the lowest level whose roads the search follows from a node, or `OUTSIDE_AREA`. */
-  selectLevel(cell, node) {
+  selectLevel(cell, node, destinationDistanceM) {
     const originDistanceM = this.measureDistanceM(cell, node, this.origin);
-    const destinationDistanceM = this.measureDistanceM(cell, node, this.destination);
     if (originDistanceM + destinationDistanceM > this.maxDetourM) return OUTSIDE_AREA;
     const distanceM = Math.min(originDistanceM, destinationDistanceM);
-    if (distanceM <= this.levelRadiiM[LOCAL_LEVEL]) return LOCAL_LEVEL;
-    return distanceM <= this.levelRadiiM[REGIONAL_LEVEL] ? REGIONAL_LEVEL : NATIONAL_LEVEL;
+    if (distanceM <= this.localRadiusM) return LOCAL_LEVEL;
+    return distanceM <= this.regionalRadiusM ? REGIONAL_LEVEL : NATIONAL_LEVEL;
   }
 }

@@ -1,5 +1,5 @@
-import { computeCircleBounds, isInBounds } from '../geo.js';
-import { getNodeCoordinate, listEdgeArcs, readEdgeCoordinates } from './arcs.js';
+import { computeCircleBounds } from '../geo.js';
+import { listEdgeArcs, readEdgeCoordinates } from './arcs.js';
 import { EDGE_FLAGS } from './cellFormat.js';
 import { listLevelCellKeys, LOCAL_LEVEL, MAX_LOCAL_EDGE_LENGTH_M } from './cellGrid.js';
 import { projectOntoLine, toMicrodegrees } from './geometry.js';
@@ -50,13 +50,14 @@ async function checkConnectivity(graph, snap, direction, islandNodes) {
   const startNodes = listAdjacentNodes(snap, direction);
   if (startNodes.every(({ cell, node }) => islandNodes.has(cell, node))) return false;
   const islandBounds = computeCircleBounds(snap.coordinate, MAX_ISLAND_RADIUS_M / 1000);
+  const [west, south, east, north] = islandBounds.map(toMicrodegrees);
   const visitedNodes = [];
   const exceedsIsland = await traverseNodes(graph, startNodes, direction, (cell, node) => {
     visitedNodes.push({ cell, node });
-    return (
-      visitedNodes.length > MAX_ISLAND_NODE_COUNT ||
-      !isInBounds(getNodeCoordinate(cell, node), islandBounds)
-    );
+    const lat = cell.nodeLats[node];
+    const lon = cell.nodeLons[node];
+    const isDistant = lon < west || lon > east || lat < south || lat > north;
+    return isDistant || visitedNodes.length > MAX_ISLAND_NODE_COUNT;
   });
   if (exceedsIsland) return true;
   for (const { cell, node } of visitedNodes) islandNodes.add(cell, node);

@@ -8,10 +8,18 @@ export class NodeSet {
     return this.marksByCell.get(cell)?.[node] === 1;
   }
 
+  /** Returns the marks of `cell`: 1 at the index of each node in the set. */
+  getMarks(cell) {
+    let marks = this.marksByCell.get(cell);
+    if (marks === undefined) {
+      marks = new Uint8Array(cell.nodeLats.length);
+      this.marksByCell.set(cell, marks);
+    }
+    return marks;
+  }
+
   add(cell, node) {
-    if (!this.marksByCell.has(cell))
-      this.marksByCell.set(cell, new Uint8Array(cell.nodeLats.length));
-    this.marksByCell.get(cell)[node] = 1;
+    this.getMarks(cell)[node] = 1;
   }
 }
 
@@ -26,42 +34,53 @@ export function listAdjacentNodes({ cell, edge }, { mode, isInbound }) {
     .map((arc) => ({ cell, node: cell.arcHeads[arc] }));
 }
 
+/** The nodes of a breadth-first traversal, each once, in the order of their discovery. */
+class NodeQueue {
+  constructor({ mode, isInbound }) {
+    this.mode = mode;
+    this.isInbound = isInbound;
+    this.entries = [];
+    this.queuedNodes = new NodeSet();
+  }
+
+  addNode(cell, node, marks = this.queuedNodes.getMarks(cell)) {
+    if (marks[node] === 1) return;
+    marks[node] = 1;
+    this.entries.push({ cell, node, marks });
+  }
+
+  addNeighbours({ cell, node, marks }) {
+    const { nodeFlags, nodeArcOffsets, nodeArcs, arcHeads } = cell;
+    if (nodeFlags[node] & this.mode.blockedFlag) return;
+    const costs = this.mode.getCosts(cell);
+    const endIndex = nodeArcOffsets[node + 1];
+    for (let index = nodeArcOffsets[node]; index < endIndex; index += 1) {
+      const arc = nodeArcs[index];
+      if (isPassable(costs, arc, this.isInbound)) this.addNode(cell, arcHeads[arc], marks);
+    }
+  }
+}
+
 /**
  * Visits the nodes that `mode` can reach from `startNodes` (or that reach them, if `isInbound`),
  * breadth first on one level, until `shouldStop(cell, node)` is true or none is left.
  *
  * @returns whether `shouldStop` ended the traversal.
  */
-export async function traverseNodes(graph, startNodes, { mode, isInbound }, shouldStop) {
-  const queue = [];
-  const queuedNodes = new NodeSet();
-
-  function enqueueNode(cell, node) {
-    if (queuedNodes.has(cell, node)) return;
-    queuedNodes.add(cell, node);
-    queue.push({ cell, node });
-  }
-
-  function enqueueNeighbours(cell, node) {
-    if (cell.nodeFlags[node] & mode.blockedFlag) return;
-    const costs = mode.getCosts(cell);
-    for (let index = cell.nodeArcOffsets[node]; index < cell.nodeArcOffsets[node + 1]; index += 1) {
-      const arc = cell.nodeArcs[index];
-      if (isPassable(costs, arc, isInbound)) enqueueNode(cell, cell.arcHeads[arc]);
-    }
-  }
-
-  for (const { cell, node } of startNodes) enqueueNode(cell, node);
-  for (let index = 0; index < queue.length; index += 1) {
+export async function traverseNodes(graph, startNodes, direction, shouldStop) {
+  const queue = new NodeQueue(direction);
+  for (const { cell, node } of startNodes) queue.addNode(cell, node);
+  for (let index = 0; index < queue.entries.length; index += 1) {
     if (graph.countStep()) await graph.yieldControl();
-    const { cell, node } = queue[index];
+    const entry = queue.entries[index];
+    const { cell, node } = entry;
     if (node >= cell.innerNodeCount) {
       const location = await graph.locateNode(cell.level, cell, node);
-      if (location) enqueueNode(location.cell, location.node);
+      if (location) queue.addNode(location.cell, location.node);
     } else if (shouldStop(cell, node)) {
       return true;
     } else {
-      enqueueNeighbours(cell, node);
+      queue.addNeighbours(entry);
     }
   }
   return false;

@@ -1,7 +1,9 @@
 import {
+  BEARING_UNITS,
   computeTurnAngle,
   getOppositeArc,
   getTailNode,
+  listOutgoingArcs,
   readArcCoordinates,
   U_TURN_ANGLE,
 } from './arcs.js';
@@ -9,6 +11,8 @@ import { DECISECONDS_PER_SECOND, NODE_FLAGS } from './cellFormat.js';
 import { isSameCoordinate } from './geometry.js';
 
 export const U_TURN_COST = 120 * DECISECONDS_PER_SECOND;
+/** An integer, unlike Infinity, keeps the search's costs out of floating point. */
+export const FORBIDDEN_TURN = -1;
 const RIGHT_ANGLE_TURN_COST = 5 * DECISECONDS_PER_SECOND;
 const MAX_FREE_TURN_ANGLE = 25;
 const MAX_ARCS_BEFORE_U_TURN = 4;
@@ -21,6 +25,11 @@ export function computeTurnCost(angle, nodeFlags) {
   return Math.round((Math.abs(angle) / 90) * RIGHT_ANGLE_TURN_COST);
 }
 
+/** The cost of each turn at a junction, indexed by the difference of the two bearings. */
+const JUNCTION_TURN_COSTS = Int32Array.from({ length: BEARING_UNITS }, (_, bearing) =>
+  computeTurnCost(computeTurnAngle(0, bearing), NODE_FLAGS.carJunction),
+);
+
 /** Returns the turn from one `{ cell, arc }` to the next; they may be in different cells. */
 export function measureTurn(arrival, departure) {
   return computeTurnAngle(
@@ -30,7 +39,7 @@ export function measureTurn(arrival, departure) {
 }
 
 /** Returns whether the path up to `label` just passed a restriction: the only use of a U-turn. */
-export function followsRestriction(label) {
+function followsRestriction(label) {
   let current = label;
   for (let count = 0; count < MAX_ARCS_BEFORE_U_TURN && current !== null; count += 1) {
     const { cell, arc } = current;
@@ -55,17 +64,31 @@ function endsWithApproach(label, approach) {
 }
 
 /**
- * Returns whether a restriction at `node` forbids taking `arc` after the path up to `label`.
+ * Lists the arcs from `node` that its restrictions forbid after the path up to `label`.
  *
  * A restriction is `{ approach, exit, isMandatory }`: the points that precede the node, back to
  * the "from" way, and the point that follows it. Points hold in every cell and on every level.
  */
-export function isTurnRestricted(label, cell, node, arc) {
+export function listRestrictedArcs(label, cell, node) {
   const restrictions = cell.restrictions[node].filter(({ approach }) =>
     endsWithApproach(label, approach),
   );
-  if (restrictions.length === 0) return false;
-  const nextPoint = readArcCoordinates(cell, arc)[1];
-  const match = restrictions.find(({ exit }) => isSameCoordinate(exit, nextPoint));
-  return match ? !match.isMandatory : restrictions.some(({ isMandatory }) => isMandatory);
+  if (restrictions.length === 0) return [];
+  return listOutgoingArcs(cell, node).filter((arc) => {
+    const nextPoint = readArcCoordinates(cell, arc)[1];
+    const match = restrictions.find(({ exit }) => isSameCoordinate(exit, nextPoint));
+    return match ? !match.isMandatory : restrictions.some(({ isMandatory }) => isMandatory);
+  });
+}
+
+/**
+ * Returns the cost of a turn after the path up to `label`, or `FORBIDDEN_TURN`.
+ *
+ * @param bearingDifference the departure's bearing minus that of the arc opposing the arrival.
+ */
+export function getTurnCost(label, nodeFlags, bearingDifference) {
+  const isUTurn = bearingDifference === 0;
+  if ((nodeFlags & NODE_FLAGS.carJunction) === 0) return isUTurn ? FORBIDDEN_TURN : 0;
+  if (isUTurn && !followsRestriction(label)) return FORBIDDEN_TURN;
+  return JUNCTION_TURN_COSTS[bearingDifference & (BEARING_UNITS - 1)];
 }
