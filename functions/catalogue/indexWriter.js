@@ -5,7 +5,7 @@ import { encodeCell, evictCell, getCellReference, readCell } from './cellStore.j
 import { findCellPosition, getManifestReference, readIndexes } from './indexReader.js';
 
 /** In characters of JSON. Compressed, a full cell takes about a tenth of the 1 MiB limit. */
-export const MAX_CELL_SIZE = 300_000;
+const MAX_CELL_SIZE = 300_000;
 const SPLIT_CELL_SIZE = MAX_CELL_SIZE * 0.7;
 /** These keep a bulk transaction well below the 10 MiB request limit. */
 const MAX_CELLS_PER_TRANSACTION = 16;

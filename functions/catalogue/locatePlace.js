@@ -6,7 +6,7 @@ const MAX_LOCALITY_DISTANCE_KM = 15;
 const INHABITANTS_PER_SQUARE_KM = 8000;
 
 /** Returns the ISO 3166-1 code of the country at a position, or undefined on the open sea. */
-export function findCountryCode({ lat, lon }) {
+function findCountryCode({ lat, lon }) {
   return iso1A2Code([lon, lat]) ?? undefined;
 }
 

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-export const ACTIVE_DATASET_PATH = 'settings/activeDataset';
+const ACTIVE_DATASET_PATH = 'settings/activeDataset';
 const POINTER_TTL_MS = 5000;
 
 /** Resolves to `{ version, extracts, layers, activatedAt }`, or null before the first import. */

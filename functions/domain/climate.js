@@ -2,7 +2,7 @@
 // A ClimateMonth adds `score`, from 0 to 100.
 import { computeComfort } from './comfort.js';
 
-export const CLIMATE_YEAR_COUNT = 10;
+const CLIMATE_YEAR_COUNT = 10;
 
 const RAIN_DAY_THRESHOLD_MM = 1;
 const MONTH_LENGTHS = [31, 28.25, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];

@@ -38,7 +38,7 @@ export function groupStopsByDay(trip) {
   return days;
 }
 
-export function listDayStops(trip, dayIndex) {
+function listDayStops(trip, dayIndex) {
   return groupStopsByDay(trip)[dayIndex] ?? [];
 }
 

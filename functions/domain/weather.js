@@ -4,10 +4,10 @@ import { computeComfort } from './comfort.js';
 
 export const FORECAST_DAY_COUNT = 16;
 export const PLACE_FORECAST_DAY_COUNT = 7;
-export const FORECAST_LIFETIME_MS = 3 * 60 * 60 * 1000;
-export const RAIN_THRESHOLD_MM = 2;
-export const HEAVY_RAIN_THRESHOLD_MM = 5;
-export const HIGH_UV_INDEX = 6;
+const FORECAST_LIFETIME_MS = 3 * 60 * 60 * 1000;
+const RAIN_THRESHOLD_MM = 2;
+const HEAVY_RAIN_THRESHOLD_MM = 5;
+const HIGH_UV_INDEX = 6;
 
 const FAVOURABLE_DAY_COUNT = 3;
 const MIN_FAVOURABLE_TEMPERATURE = 12;
@@ -27,7 +27,7 @@ const WMO_CODES_BY_CONDITION = {
   snow: [71, 73, 75, 77, 85, 86],
   thunderstorm: [95, 96, 99],
 };
-export const WEATHER_CONDITIONS = Object.keys(WMO_CODES_BY_CONDITION);
+const WEATHER_CONDITIONS = Object.keys(WMO_CODES_BY_CONDITION);
 
 // Factors of a day's score. The sky only separates days that are otherwise close.
 const CONDITION_FACTORS = { clear: 1, partlyCloudy: 0.97, fog: 0.8, thunderstorm: 0.6 };

@@ -22,7 +22,7 @@ function createVersion(now) {
 }
 
 /** Returns the dataset's layers plus those that hand places and trails to the given callbacks. */
-export function listImportLayers({ onPlaces, onTrail }) {
+function listImportLayers({ onPlaces, onTrail }) {
   return {
     places: () => createPlaceConsumer({ onPlaces }),
     trails: (tools) => createTrailConsumer({ ...tools, onTrail }),

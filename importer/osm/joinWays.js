@@ -3,7 +3,7 @@ export function isClosed({ nodeIds }) {
 }
 
 /** Returns a map from node id to the ways that start or end there, in their given order. */
-export function indexWaysByEndNode(ways) {
+function indexWaysByEndNode(ways) {
   const waysByEndNode = new Map();
   for (const way of ways) {
     for (const nodeId of [way.nodeIds[0], way.nodeIds.at(-1)]) {

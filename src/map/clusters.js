@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 
-export const MAX_MARKER_COUNT = 100;
+const MAX_MARKER_COUNT = 100;
 
 const CLUSTER_OPTIONS = { radius: 36, extent: 256, maxZoom: 17 };
 

@@ -15,7 +15,7 @@ export function TextField({ label, error, hint, style, ...inputProps }) {
       )}
       <InputBox accessibilityLabel={label} hasError={Boolean(error)} {...inputProps} />
       {error ? (
-        <Text role="alert" variant="secondary" color={colors.dangerText}>
+        <Text role="alert" aria-live="polite" variant="secondary" color={colors.dangerText}>
           {error}
         </Text>
       ) : (

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices.js';
+import { openTab, pressButton } from '../support/renderApp.js';
 import { setTimeZone } from '../support/timeZone.js';
 import { createTripFixture } from '../support/tripFixtures.js';
 import { renderTripsTab } from '../support/tripScreens.js';
@@ -39,4 +40,16 @@ test('opens the trip when its reminder is tapped', async () => {
   act(() => notifications.tapReminder(trip.id));
 
   expect(await screen.findByLabelText('Trip options')).toBeOnTheScreen();
+});
+
+test('closes an open sheet when a reminder is tapped', async () => {
+  const { trip, notifications } = await renderWithTrip('2027-06-18');
+  await openTab('Explore');
+  await pressButton('25 km');
+  await screen.findByText('Maximum distance');
+
+  act(() => notifications.tapReminder(trip.id));
+
+  await screen.findByLabelText('Trip options');
+  expect(screen.queryByText('Maximum distance')).toBeNull();
 });

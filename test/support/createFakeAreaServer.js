@@ -1,7 +1,7 @@
 import { countAreaTiles } from '@embellie/domain/offline/area';
 import { encodeJson, encodePack } from '@embellie/domain/offline/pack';
 
-export const FAKE_TILE_BYTES = 1000;
+const FAKE_TILE_BYTES = 1000;
 
 /**
  * Answers the requests of a download. Every byte of a tile is the current `revision`.

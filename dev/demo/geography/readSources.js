@@ -19,7 +19,7 @@ function parseWaypoint(text, previous, townsByName) {
  * Parses a semicolon-separated list of `lat lon [ele] [name]` and town names. Of several towns
  * with one name, the nearest to the previous waypoint is taken, or else the largest.
  */
-export function parseWaypoints(text, townsByName) {
+function parseWaypoints(text, townsByName) {
   const waypoints = [];
   for (const item of text.split('; '))
     waypoints.push(parseWaypoint(item, waypoints.at(-1), townsByName));

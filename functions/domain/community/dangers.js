@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 export const DANGER_TYPES = ['fallen_tree', 'landslide', 'flooding', 'closed', 'other'];
 export const MAX_DANGER_NOTE_LENGTH = 500;
 export const DANGER_LIFETIME_MS = 72 * millisecondsInHour;
-export const CONFIRMATION_EXTENSION_MS = 24 * millisecondsInHour;
+const CONFIRMATION_EXTENSION_MS = 24 * millisecondsInHour;
 
 /** Each message is a code that the app translates. */
 export const dangerReportSchema = object({

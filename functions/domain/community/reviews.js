@@ -2,7 +2,7 @@ import { number, object, string } from 'yup';
 
 export const MAX_RATING = 5;
 export const MAX_REVIEW_LENGTH = 1000;
-export const MAX_POPULARITY_BONUS = 20;
+const MAX_POPULARITY_BONUS = 20;
 
 /** Each message is a code that the app translates. */
 export const reviewSchema = object({

@@ -1,5 +1,5 @@
 export const APPROVALS_TO_PUBLISH = 3;
-export const REJECTION_MARGIN = 3;
+const REJECTION_MARGIN = 3;
 
 export function getVoteId(uid, targetType, targetId) {
   return `${uid}_${targetType}_${targetId}`;

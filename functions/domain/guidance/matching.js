@@ -2,7 +2,7 @@
 import { computeRelativeBearing } from './compass.js';
 import { computeLineBearing, listApproaches, sampleLine } from './line.js';
 
-export const OFF_ROUTE_DISTANCE_M = 50;
+const OFF_ROUTE_DISTANCE_M = 50;
 export const ARRIVAL_DISTANCE_M = 25;
 const MAX_ACCURACY_M = 100;
 const MAX_SNAP_DISTANCE_M = 20;

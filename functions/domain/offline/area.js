@@ -28,7 +28,7 @@ function padRange({ z, minX, minY, maxX, maxY }) {
 }
 
 /** Lists the area's tile range at each of its zooms, lowest first. */
-export function listAreaRanges({ bounds, detailLevel }) {
+function listAreaRanges({ bounds, detailLevel }) {
   const ranges = [];
   for (let zoom = MIN_AREA_ZOOM; zoom <= MAX_ZOOM_BY_DETAIL_LEVEL[detailLevel]; zoom += 1) {
     const range = computeTileRange(bounds, zoom);
