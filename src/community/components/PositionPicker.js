@@ -58,13 +58,13 @@ export function PositionPicker({ initialPosition, framedCoordinates, pin, childr
                 label={t('community.position.mine')}
                 isLoading={isLocating}
                 onPress={movePinToUser}
-                style={layout.fill}
+                style={layout.grow}
               />
               <Button
                 label={t('community.position.confirm')}
                 isDisabled={!position}
                 onPress={() => onConfirm(position)}
-                style={layout.fill}
+                style={layout.grow}
               />
             </Footer>
           }

@@ -47,7 +47,7 @@ export function CommunityRulesScreen({ navigation }) {
             <Button
               label={t('community.rules.accept')}
               onPress={() => dispatch(acceptRules())}
-              style={layout.fill}
+              style={layout.grow}
             />
           </Footer>
         )

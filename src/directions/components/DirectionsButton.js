@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/Button.js';
-import { layout } from '../../ui/layout.js';
 import { useOpenDirections } from '../hooks/useOpenDirections.js';
 
 /** A footer's button. It is disabled until `place` has loaded. */
@@ -16,7 +16,12 @@ export function DirectionsButton({ place, variant }) {
       label={t('directions.title')}
       isDisabled={!place}
       onPress={openDirections}
-      style={layout.grow}
+      style={styles.button}
     />
   );
 }
+
+// Its label is one word, which must not break when the footer is narrow.
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

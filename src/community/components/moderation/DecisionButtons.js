@@ -40,13 +40,13 @@ export function DecisionButtons({ entry, revision }) {
           label={t('moderation.reject.action')}
           isDisabled={isLoading}
           onPress={() => setAction('reject')}
-          style={layout.fill}
+          style={layout.grow}
         />
         <Button
           label={cause === 'reported' ? t('moderation.keep') : t('moderation.publish')}
           isLoading={isLoading && !action}
           onPress={() => sendDecision({ action: 'publish' })}
-          style={layout.fill}
+          style={layout.grow}
         />
       </View>
       {action && (
@@ -74,5 +74,5 @@ export function DecisionButtons({ entry, revision }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm },
+  row: { flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -53,7 +53,7 @@ export function PhotosField({ maxCount, upload, isUploadFinal }) {
             icon="camera-outline"
             label={t('photos.take')}
             onPress={takePhoto}
-            style={layout.fill}
+            style={layout.grow}
           />
           <Button
             {...buttonProps}
@@ -61,7 +61,7 @@ export function PhotosField({ maxCount, upload, isUploadFinal }) {
             label={t('photos.choose')}
             isLoading={isPicking}
             onPress={() => choosePhotos(maxCount - photos.length)}
-            style={layout.fill}
+            style={layout.grow}
           />
         </View>
       )}
