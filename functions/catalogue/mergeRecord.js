@@ -3,18 +3,20 @@ import { listPrimaryNames } from '@embellie/domain/search/names';
 import { normalizeText } from '@embellie/domain/search/normalize';
 import { omitNullishFields } from './placeDocument.js';
 import { getSourceKey } from './recordIdentity.js';
+import { selectNames } from './selectNames.js';
 
 const MAX_ALTERNATE_NAMES = 8;
 
 function describeSource(record) {
   const hash = createHash('sha256').update(JSON.stringify(record)).digest('hex').slice(0, 16);
-  const { sourceName: name, popularity } = record;
-  return omitNullishFields({ name, key: getSourceKey(record), hash, popularity });
+  const { sourceName: name, popularity, name: placeName, names: placeNames } = record;
+  const key = getSourceKey(record);
+  return omitNullishFields({ name, key, hash, popularity, placeName, placeNames });
 }
 
-function mergeTranslations(oldTranslations, newTranslations) {
-  const translations = { ...oldTranslations, ...newTranslations };
-  return Object.keys(translations).length > 0 ? translations : undefined;
+/** A row without an id gets a new key when it is corrected, so a source can have several entries. */
+function listLatestEntries(sources) {
+  return [...new Map(sources.map((source) => [source.name, source])).values()];
 }
 
 /** Returns the names in `candidateNames` that `place` does not have yet, or undefined if none. */
@@ -30,7 +32,7 @@ function selectAlternateNames(place, candidateNames) {
 
 /**
  * Returns the fields of `place` that `record` must not overwrite: what a user entered or, against
- * a later source, the category and a name that comes with its translations.
+ * a later source, the category.
  */
 function selectKeptFields(place, record, isFirstSource) {
   const { name, category, lat, lon, durationMin, trailPreview } = place;
@@ -38,11 +40,7 @@ function selectKeptFields(place, record, isFirstSource) {
     const description = place.description || undefined;
     return omitNullishFields({ name, category, lat, lon, description, durationMin, trailPreview });
   }
-  if (isFirstSource) return {};
-  return {
-    ...(category !== 'other' && { category }),
-    ...(place.names && !record.names && { name }),
-  };
+  return isFirstSource || category === 'other' ? {} : { category };
 }
 
 /**
@@ -60,17 +58,19 @@ export function mergeRecord(place, record) {
   sources[knownIndex === -1 ? sources.length : knownIndex] = source;
 
   const isFirstSource = sources[0].name === source.name;
+  const latestEntries = listLatestEntries(sources);
   const { sourceName, sourceId, ...fields } = record;
   const mergedPlace = {
     ...place,
     ...fields,
+    ...selectNames(latestEntries, place.country),
     ...selectKeptFields(place, record, isFirstSource),
-    names: mergeTranslations(place.names, record.names),
-    descriptions: mergeTranslations(place.descriptions, record.descriptions),
+    descriptions: record.descriptions
+      ? { ...place.descriptions, ...record.descriptions }
+      : place.descriptions,
     sources,
   };
-  const otherSourceNames =
-    isFirstSource && place.source !== 'user' ? [] : [place.name, record.name];
-  const candidateNames = [otherSourceNames, place.alternateNames, record.alternateNames].flat();
+  const sourceNames = latestEntries.map(({ placeName }) => placeName);
+  const candidateNames = [sourceNames, place.alternateNames, record.alternateNames].flat();
   return { ...mergedPlace, alternateNames: selectAlternateNames(mergedPlace, candidateNames) };
 }
