@@ -6,6 +6,7 @@ import {
   SAME_NAME_RADIUS_M,
 } from '@embellie/domain/search/similarNames';
 import { createPlaceBuffer } from './catalogueTransaction.js';
+import { recordStaleNameKeys } from './importNames.js';
 import { writeIndexChanges } from './indexWriter.js';
 import { locatePlace } from './locatePlace.js';
 import { mergeRecord } from './mergeRecord.js';
@@ -126,6 +127,7 @@ export async function importBatch({ transaction, ...context }, records) {
   for (const { uuid, placeId } of batch.newAliases) {
     transaction.set(database.collection(ALIAS_COLLECTION).doc(uuid), { placeId });
   }
+  recordStaleNameKeys(transaction, database, revisions);
   await writeIndexChanges(transaction, placeIndex, computeSpatialChanges(revisions));
   return { results, revisions };
 }

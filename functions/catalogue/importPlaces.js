@@ -1,11 +1,7 @@
 import { importBatch } from './importBatch.js';
-import { PLACE_INDEX, PLACE_NAME_INDEX, TOWN_INDEX } from './indexNames.js';
-import {
-  applyIndexChanges,
-  compareKeys,
-  countKeysPerTransaction,
-  runIndexTransaction,
-} from './indexWriter.js';
+import { writeImportedNames } from './importNames.js';
+import { PLACE_INDEX, TOWN_INDEX } from './indexNames.js';
+import { compareKeys, countKeysPerTransaction, runIndexTransaction } from './indexWriter.js';
 import { omitNullishFields } from './placeDocument.js';
 import { computeNameChanges } from './placeEntries.js';
 import { getSourceKey } from './recordIdentity.js';
@@ -55,9 +51,8 @@ function importLeadingRows(database, rows, { now, runKeysBySource }) {
 }
 
 /**
- * Imports in spatial order, so that a batch rewrites few place cells. Its names would touch every
- * name cell, so they are written once, at the end. Unchanged places are included, which lets the
- * next import complete the name index after an interruption.
+ * Imports in spatial order, so that a batch rewrites few place cells. The names of unchanged places
+ * are written too, which lets the next import complete the name index after an interruption.
  */
 async function importRun(database, records, { now, onBatch }) {
   const rows = records
@@ -76,7 +71,7 @@ async function importRun(database, records, { now, onBatch }) {
     start += batch.results.length;
     onBatch(start);
   }
-  await applyIndexChanges(database, PLACE_NAME_INDEX, nameChanges);
+  await writeImportedNames(database, nameChanges);
   return results;
 }
 

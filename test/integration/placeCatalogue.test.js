@@ -198,13 +198,27 @@ describe('importPlaces', () => {
     expect(await listDistantNames('suscinio')).toEqual([]);
   });
 
-  test('completes the name index of an interrupted import', async () => {
-    const interrupt = () => {
-      throw new Error('Interrupted');
-    };
-    await expect(importPlaces(database, [RECORD], { onProgress: interrupt })).rejects.toThrow();
-    await importRecord(RECORD);
-    expect(await listDistantNames('suscinio')).toEqual(['Château de Suscinio']);
+  describe('after an interruption', () => {
+    async function interruptImport(record) {
+      const onProgress = () => {
+        throw new Error('Interrupted');
+      };
+      await expect(importPlaces(database, [record], { onProgress })).rejects.toThrow('Interrupted');
+    }
+
+    test('completes the name index', async () => {
+      await interruptImport(RECORD);
+      await importRecord(RECORD);
+      expect(await listDistantNames('suscinio')).toEqual(['Château de Suscinio']);
+    });
+
+    test('deletes the name entries that the interrupted import made stale', async () => {
+      const correctedRecord = { ...RECORD, lat: 47.55, popularity: 10 };
+      await importRecord(RECORD);
+      await interruptImport(correctedRecord);
+      await importRecord(correctedRecord);
+      expect(await listDistantNames('suscinio')).toEqual(['Château de Suscinio']);
+    });
   });
 
   test('splits a full cell and loses no place', async () => {
