@@ -61,7 +61,7 @@ const program = new Command('npm run import --')
   .argument('[files...]', `files to import (${EXTENSIONS.join(', ')})`)
   .option('--project <id>', 'import into this Firebase project instead of the running emulators')
   .option('--towns', 'import the GeoNames towns of the covered countries first')
-  .option('--replace', 'allow the run to drop extracts that the active map and roads include')
+  .option('--replace', 'allow the run to drop active extracts, or to reroute an imported GPX trail')
   .optionsGroup('CSV options:')
   .addOption(
     new Option('--category <category>', 'category of the rows that have none').choices(CATEGORIES),

@@ -10,23 +10,15 @@ import { recordStaleNameKeys } from './importNames.js';
 import { writeIndexChanges } from './indexWriter.js';
 import { locatePlace } from './locatePlace.js';
 import { mergeRecord } from './mergeRecord.js';
+import { getAliasReference, readAliases } from './placeAliases.js';
 import { createEmptyPlace } from './placeDocument.js';
 import { computeSpatialChanges } from './placeEntries.js';
 import { sortByDistance } from './placeQueries.js';
 import { listIdentityUuids } from './recordIdentity.js';
 import { listItemsNear } from './spatialIndex.js';
 
-const ALIAS_COLLECTION = 'placeAliases';
 /** A record that renames a place and moves it further than this is another place. */
 const MAX_CORRECTION_DISTANCE_KM = 10;
-
-/** Returns a Map to the place id from each of `uuids` that is a known alias. */
-async function readAliases(database, transaction, uuids) {
-  const references = uuids.map((uuid) => database.collection(ALIAS_COLLECTION).doc(uuid));
-  const snapshots = await transaction.getAll(...references);
-  const aliases = snapshots.filter((snapshot) => snapshot.exists);
-  return new Map(aliases.map((snapshot) => [snapshot.id, snapshot.get('placeId')]));
-}
 
 /**
  * Two records of one source, or two Wikidata ids, are two places, however alike they look. A record
@@ -108,7 +100,7 @@ export async function importBatch({ transaction, ...context }, records) {
   const uuidLists = records.map(listIdentityUuids);
   const allUuids = uuidLists.flat();
   const buffer = createPlaceBuffer(database, transaction);
-  const placeIdsByAlias = await readAliases(database, transaction, allUuids);
+  const placeIdsByAlias = await readAliases(database, allUuids, transaction);
   await buffer.loadPlaces(allUuids.map((uuid) => placeIdsByAlias.get(uuid) ?? uuid));
 
   const batch = {
@@ -125,7 +117,7 @@ export async function importBatch({ transaction, ...context }, records) {
 
   const revisions = buffer.writePlaces();
   for (const { uuid, placeId } of batch.newAliases) {
-    transaction.set(database.collection(ALIAS_COLLECTION).doc(uuid), { placeId });
+    transaction.set(getAliasReference(database, uuid), { placeId });
   }
   recordStaleNameKeys(transaction, database, revisions);
   await writeIndexChanges(transaction, placeIndex, computeSpatialChanges(revisions));

@@ -1,6 +1,7 @@
 import { readActiveDataset } from '../../functions/datasets/activeDataset.js';
 import { openElevationLibrary } from '../elevation/elevationLibrary.js';
 import { parseHgtName, readHgtGrid } from '../elevation/hgtFile.js';
+import { assertTracksKept } from '../trails/assertTracksKept.js';
 import { readGpxTrails } from '../trails/readGpxTrails.js';
 import { writeTrails } from '../trails/writeTrails.js';
 import { importExtracts } from './importExtracts.js';
@@ -70,6 +71,7 @@ export async function importGeodataFiles(paths, context) {
     readHgtGrid(path);
   }
   const gpxTrails = await readGpxTrails(selectPaths(/\.gpx$/i));
+  if (!options.replace) await assertTracksKept(database, gpxTrails);
 
   const elevationLibrary = await openElevationLibrary(database, {
     newPaths: elevationPaths,

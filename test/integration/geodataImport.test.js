@@ -201,6 +201,26 @@ describe('GPX files', () => {
     await expect(runImport(paths)).rejects.toThrow(/saturday.gpx and .*sunday.gpx hold different/);
   });
 
+  describe('with another route under the name and start of an imported track', () => {
+    let path;
+
+    beforeEach(async () => {
+      await runImport([await writeTrack('Morning hike', [1000, 1200])]);
+      path = await writeTrack('Morning hike', [1000, 1300, 1500]);
+    });
+
+    it('refuses it and keeps the imported track', async () => {
+      await expect(runImport([path])).rejects.toThrow('"Morning hike", but another route');
+      expect(await listDocuments('trails')).toMatchObject([{ distanceKm: 3 }]);
+    });
+
+    it('overwrites the imported track with --replace', async () => {
+      await runImport([path], { replace: true });
+
+      expect(await listDocuments('trails')).toMatchObject([{ distanceKm: 6 }]);
+    });
+  });
+
   it('keeps a track that replaced an OpenStreetMap route when the extract is imported again', async () => {
     const extractPath = await writeExtract('aravis');
     await runImport([extractPath]);
