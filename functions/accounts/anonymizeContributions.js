@@ -2,6 +2,7 @@ import { buildContentReport } from '@embellie/domain/community/moderation';
 import { getReviewId } from '@embellie/domain/community/reviews';
 import { updatePlace } from '../catalogue/catalogueTransaction.js';
 import { deleteDocuments, rewriteDocuments, updateDocuments } from '../shared/documents.js';
+import { readUploads } from '../submissions/submissionDocuments.js';
 
 const ANONYMOUS_AUTHOR = { userId: null, authorName: null };
 
@@ -45,11 +46,26 @@ async function anonymizeReviews(database, { uid, shouldDeleteContent }) {
   });
 }
 
-function anonymizeSubmissions(database, uid) {
-  const query = database.collection('submissions').where('userId', '==', uid);
-  return rewriteDocuments(query, (transaction, submission) => {
-    if (submission.get('status') !== 'published') transaction.delete(submission.ref);
-    else transaction.update(submission.ref, { userId: null, appealNote: '' });
+/**
+ * A pending submission goes on to its decision, unless its photos are to be deleted. A check finds
+ * the photos by the submission's `userId`, so both change in one transaction.
+ */
+function anonymizeSubmission(reference, shouldDeleteContent) {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const submission = (await transaction.get(reference)).data();
+    if (!submission) return;
+    const isPending = submission.status === 'pending';
+    if (submission.status === 'rejected' || (isPending && shouldDeleteContent)) {
+      transaction.delete(reference);
+      return;
+    }
+    const uploads = isPending
+      ? await readUploads(transaction, reference.firestore, submission)
+      : [];
+    for (const { id, ref } of uploads) {
+      if (submission.photoIds.includes(id)) transaction.update(ref, ANONYMOUS_AUTHOR);
+    }
+    transaction.update(reference, { userId: null, appealNote: '' });
   });
 }
 
@@ -69,8 +85,10 @@ export async function anonymizeContributions(database, deletion) {
   const queryByUser = (collectionName, field) =>
     database.collection(collectionName).where(field, '==', uid);
 
-  // Submissions go first, so that none can publish a place or a photo during the later steps.
-  await anonymizeSubmissions(database, uid);
+  // Submissions go first, so that none can publish the uid during the later steps.
+  for (const { ref } of (await queryByUser('submissions', 'userId').select().get()).docs) {
+    await anonymizeSubmission(ref, deletion.shouldDeleteContent);
+  }
   await anonymizePhotos(database, deletion);
   await anonymizeReviews(database, deletion);
   await updateDocuments(queryByUser('dangerReports', 'userId'), { userId: null });

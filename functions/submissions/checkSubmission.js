@@ -58,7 +58,10 @@ function claimAttempt({ database, now }, placeId) {
   });
 }
 
-/** Runs `decide` in a catalogue transaction, unless the checked revision is no longer pending. */
+/**
+ * Runs `decide` in a catalogue transaction, unless the checked revision is no longer pending. If
+ * its author has been deleted meanwhile, the next attempt decides.
+ */
 function runIfCurrent(context, checked, decide) {
   const reference = getSubmissionReference(context.database, checked.placeId);
   return runCatalogueTransaction(context.database, async (catalogue, transaction) => {
@@ -67,6 +70,7 @@ function runIfCurrent(context, checked, decide) {
       stored?.status === 'pending' &&
       stored.nextCheckAt &&
       stored.revision === checked.revision &&
+      stored.userId === checked.userId &&
       stored.createdAt.isEqual(checked.createdAt);
     return isCurrent ? decide({ ...context, catalogue, transaction, reference }) : undefined;
   });
@@ -123,7 +127,8 @@ export async function checkSubmission(context, placeId) {
   if (!submission) return;
   const decide = (step) => runIfCurrent(context, submission, step);
 
-  if (submission.attemptCount === 1 && !(await countSubmission(context, submission))) {
+  const shouldCount = submission.attemptCount === 1 && submission.userId !== null;
+  if (shouldCount && !(await countSubmission(context, submission))) {
     await decide((scope) => rejectSubmission(scope, submission, { rejectionCause: 'dailyLimit' }));
     return;
   }

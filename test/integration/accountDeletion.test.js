@@ -177,6 +177,36 @@ describe('with a published review and photo', () => {
   });
 });
 
+describe('with a pending submission', () => {
+  let placeId;
+  const accept = async () => ({ verdict: 'accept', reason: '' });
+
+  beforeEach(async () => {
+    const values = { name: 'Sentier des pins', category: 'trail', ...POSITION };
+    placeId = await submitPlace(USER, values, context.database);
+  });
+
+  test('its check publishes it, without an author', async () => {
+    await deleteAccount();
+    await checkSubmission({ ...context, requestVerdict: accept }, placeId);
+    expect(await listStored('photos')).toMatchObject([{ status: 'published', userId: null }]);
+    expect(await context.readStored(`places/${placeId}`)).not.toHaveProperty('authorId');
+  });
+
+  test('a check that was running leaves the decision to the next attempt', async () => {
+    const requestVerdict = () => deleteAccount().then(accept);
+    await checkSubmission({ ...context, requestVerdict }, placeId);
+    expect(await listStored('submissions')).toMatchObject([
+      { status: 'pending', nextCheckAt: expect.anything() },
+    ]);
+  });
+
+  test('it is deleted with its photos on request', async () => {
+    await deleteAccount(true);
+    expect([...(await listStored('submissions')), ...(await listStored('photos'))]).toEqual([]);
+  });
+});
+
 test('more documents than one page holds are all deleted', async () => {
   const batch = context.database.batch();
   for (let index = 0; index < 250; index += 1) {
