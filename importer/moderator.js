@@ -2,26 +2,36 @@ import { Argument, Command } from 'commander';
 import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 import { assignRole } from '../functions/moderation/assignRole.js';
+import { liftBan } from '../functions/moderation/liftBan.js';
 import { connectDatabase } from './connectDatabase.js';
 import { ImportError } from './ImportError.js';
 
-async function changeRole(action, email, options) {
+const createRoleAction = (isModerator) => (context, email) =>
+  assignRole(context, { email, isModerator, moderatorId: null });
+
+const ACTIONS = {
+  grant: { apply: createRoleAction(true), result: 'now a moderator' },
+  revoke: { apply: createRoleAction(false), result: 'no longer a moderator' },
+  unban: { apply: liftBan, result: 'no longer banned' },
+};
+
+async function runAction(actionName, email, options) {
+  const { apply, result } = ACTIONS[actionName];
   const { database, description } = await connectDatabase(options.project);
-  const isModerator = action === 'grant';
   try {
-    await assignRole({ database, auth: getAuth() }, { email, isModerator, moderatorId: null });
-    console.log(`${email} is ${isModerator ? 'now' : 'no longer'} a moderator in ${description}.`);
+    await apply({ database, auth: getAuth() }, email);
+    console.log(`${email} is ${result} in ${description}.`);
   } finally {
     await database.terminate();
   }
 }
 
 const program = new Command('npm run moderator --')
-  .description('Grants or revokes the moderator role. See docs/community.md.')
-  .addArgument(new Argument('<action>').choices(['grant', 'revoke']))
-  .argument('<email>', 'the verified email address of an existing account')
+  .description('Grants or revokes the moderator role, or lifts a ban. See docs/community.md.')
+  .addArgument(new Argument('<action>').choices(Object.keys(ACTIONS)))
+  .argument('<email>', 'the email address of an existing account; grant needs a verified one')
   .option('--project <id>', 'use this Firebase project instead of the running emulators')
-  .action(changeRole);
+  .action(runAction);
 
 try {
   await program.parseAsync();

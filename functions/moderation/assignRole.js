@@ -1,18 +1,8 @@
 import { getUserReference } from '../accounts/access.js';
+import { findAccount } from '../accounts/findAccount.js';
 import { writeUserFields } from '../accounts/writeUserFields.js';
 import { createRefusal } from '../shared/createRefusal.js';
 import { recordAction } from './queue.js';
-
-const UNKNOWN_ACCOUNT_CODES = ['auth/user-not-found', 'auth/invalid-email'];
-
-async function findAccount(auth, email) {
-  try {
-    return await auth.getUserByEmail(email.trim());
-  } catch (error) {
-    if (!UNKNOWN_ACCOUNT_CODES.includes(error.code)) throw error;
-    throw createRefusal('not-found', 'unknownAccount', `No account has the email '${email}'.`);
-  }
-}
 
 /**
  * Grants or revokes the moderator role, in the token claim and in the user document, and returns

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { refreshPlaceActivity } from '../../functions/community/placeActivity.js';
+import { liftBan } from '../../functions/moderation/liftBan.js';
 import {
   callFunction,
   createUser,
@@ -108,6 +109,21 @@ describe('a reported photo', () => {
     await callFunction('setModeratorRole', revocation, moderator);
     await expectRefusal(moderate('reject', formerModerator), 'notModerator');
   });
+});
+
+describe('lifting a ban', () => {
+  const liftBanOf = ({ email }) =>
+    liftBan({ database: getDatabase(), auth: getAdminAuth() }, email);
+
+  test('clears the flag in the user document', async () => {
+    const user = await createContributor();
+    await getDatabase().doc(`users/${user.uid}`).update({ banned: true });
+    await liftBanOf(user);
+    expect((await readStored(`users/${user.uid}`)).banned).toBe(false);
+  });
+
+  test('refuses an account that is not banned', () =>
+    expectRefusal(liftBanOf(moderator), 'notBanned'));
 });
 
 describe('the moderator role', () => {

@@ -9,6 +9,7 @@ const ACTION_ICONS = {
   publish: { icon: 'check', iconColor: colors.success },
   reject: { icon: 'close', iconColor: colors.dangerText },
   ban: { icon: 'account-cancel-outline', iconColor: colors.dangerText },
+  unban: { icon: 'account-check-outline' },
   grantModerator: { icon: 'shield-plus-outline' },
   revokeModerator: { icon: 'shield-remove-outline' },
 };
