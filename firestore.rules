@@ -40,9 +40,6 @@ service cloud.firestore {
       allow update: if isUser(uid)
         && changesOnly(['displayName', 'language'])
         && hasValidProfile(request.resource.data);
-      allow update: if isUser(uid)
-        && changesOnly(['rulesAcceptedAt'])
-        && request.resource.data.rulesAcceptedAt == request.time;
     }
 
     // Only the server writes places, and lists come from the search functions.
@@ -204,6 +201,10 @@ service cloud.firestore {
           && getDocument('users', request.auth.uid).get('banned', false));
     }
 
+    function isAuthor() {
+      return isContributor() && hasDocument('rulesAcceptances', request.auth.uid);
+    }
+
     function isVoter() {
       return isContributor() && request.auth.token.get('email_verified', false);
     }
@@ -247,6 +248,12 @@ service cloud.firestore {
       return isMissingDocument() && id[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
     }
 
+    // Not a field of the user document, which may not exist yet when a queued acceptance arrives.
+    match /rulesAcceptances/{uid} {
+      allow get: if isUser(uid);
+      allow create, update: if isUser(uid) && isOpenAccount() && isNewOwnDocument([]);
+    }
+
     match /photos/{photoId} {
       allow get: if resource == null;
       allow read: if resource.data.status == 'published';
@@ -280,7 +287,7 @@ service cloud.firestore {
       allow read: if resource.data.status == 'published';
       allow read: if request.auth != null && resource.data.status == 'pending';
       allow read: if ownsStoredDocument() || isModerator();
-      allow create: if isContributor()
+      allow create: if isAuthor()
         && isInitialReview(request.resource.data)
         && hasValidOpinion(request.resource.data)
         && isUnderDailyLimit('review', 50);
@@ -347,7 +354,7 @@ service cloud.firestore {
       allow get, update, delete: if isMissingDocument();
       allow read: if resource.data.status == 'open';
       allow read: if ownsStoredDocument() || isModerator();
-      allow create: if isContributor()
+      allow create: if isAuthor()
         && isDocumentId(reportId)
         && isInitialReport(request.resource.data)
         && hasValidDescription(request.resource.data)
@@ -418,7 +425,7 @@ service cloud.firestore {
 
       allow get, delete: if isMissingDocument();
       allow read: if ownsStoredDocument() || isModerator();
-      allow create: if isContributor()
+      allow create: if isAuthor()
         && isInitialSubmission(request.resource.data)
         && hasValidContent(request.resource.data)
         && isUnderDailyLimit('submission', 30);

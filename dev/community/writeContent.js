@@ -2,7 +2,11 @@
 // The demo data and the tests share these. `database` defaults to the selected backend's.
 import { randomUUID } from 'node:crypto';
 import { buildDangerConfirmation, buildDangerReport } from '@embellie/domain/community/dangers';
-import { buildContentReport, getTargetPath } from '@embellie/domain/community/moderation';
+import {
+  buildContentReport,
+  buildRulesAcceptance,
+  getTargetPath,
+} from '@embellie/domain/community/moderation';
 import { ABANDONED_UPLOAD_MS } from '@embellie/domain/community/photos';
 import { buildReview } from '@embellie/domain/community/reviews';
 import { buildSubmission } from '@embellie/domain/community/submissions';
@@ -25,7 +29,9 @@ async function createDocument(database, { path, data }, fields) {
 export function seedUserDocument({ uid, displayName }, database = getDatabase()) {
   return database.runTransaction(async (transaction) => {
     const user = await transaction.get(getUserReference(database, uid));
-    writeUserFields(transaction, user, { displayName, rulesAcceptedAt: new Date() });
+    writeUserFields(transaction, user, { displayName });
+    const { path, data } = buildRulesAcceptance({ uid, createdAt: new Date() });
+    transaction.set(database.doc(path), data);
   });
 }
 

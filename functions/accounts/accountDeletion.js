@@ -14,6 +14,7 @@ const PRIVATE_COLLECTIONS = [
   'dangerConfirmations',
   'contentReports',
   'blocks',
+  'rulesAcceptances',
 ];
 // Longer than the timeout of the function that started the deletion.
 const RESUME_DELAY_MS = 10 * 60 * 1000;

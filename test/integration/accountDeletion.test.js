@@ -133,7 +133,7 @@ test.each([false, true])(
   async (shouldDeleteContent) => {
     await seedAccount();
     const collectionNames = (await findUserTraces()).map((path) => path.split('/')[0]);
-    expect(new Set(collectionNames).size).toBe(16);
+    expect(new Set(collectionNames).size).toBe(17);
     await deleteAccount(shouldDeleteContent);
     expect(await findUserTraces()).toEqual([]);
   },

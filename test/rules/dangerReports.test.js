@@ -8,8 +8,17 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
 import { setUpCommunityRules, withFields } from '../support/setUpCommunityRules.js';
 
-const { seed, seedDocument, seedUsage, banUser, createAs, updateAs, deleteAs, listAs } =
-  setUpCommunityRules();
+const {
+  seed,
+  seedDocument,
+  seedUsage,
+  acceptRules,
+  banUser,
+  createAs,
+  updateAs,
+  deleteAs,
+  listAs,
+} = setUpCommunityRules();
 
 const HOUR_MS = 3_600_000;
 
@@ -32,7 +41,12 @@ const REPORT = createReport();
 const EDIT = { path: REPORT.path, data: { type: 'landslide', note: 'Loose rock.' } };
 
 describe('creating a report', () => {
-  beforeEach(() => seedDocument('places/trail', { status: 'published', category: 'trail' }));
+  beforeEach(() =>
+    Promise.all([
+      acceptRules('owner'),
+      seedDocument('places/trail', { status: 'published', category: 'trail' }),
+    ]),
+  );
 
   test.each(DANGER_TYPES)('allows the type %s', (type) =>
     assertSucceeds(createAs('owner', createReport({ type }))),
@@ -74,6 +88,11 @@ describe('creating a report', () => {
     await seedUsage('owner', 'dangerReport', { remainingCount: 0 });
     await assertFails(createAs('owner', REPORT));
   });
+});
+
+test('denies a danger report by a user who has not accepted the community rules', async () => {
+  await seedDocument('places/trail', { status: 'published', category: 'trail' });
+  await assertFails(createAs('owner', createReport()));
 });
 
 describe('a stored report', () => {

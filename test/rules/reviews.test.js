@@ -9,8 +9,18 @@ import { serverTimestamp } from 'firebase/firestore';
 import { toDeletionId } from '../../functions/accounts/deletionRecord.js';
 import { setUpCommunityRules, withFields } from '../support/setUpCommunityRules.js';
 
-const { seed, seedDocument, seedUsage, banUser, createAs, updateAs, deleteAs, getAs, listAs } =
-  setUpCommunityRules();
+const {
+  seed,
+  seedDocument,
+  seedUsage,
+  acceptRules,
+  banUser,
+  createAs,
+  updateAs,
+  deleteAs,
+  getAs,
+  listAs,
+} = setUpCommunityRules();
 
 const REVIEW = buildReview({
   account: { uid: 'owner', displayName: 'Demo 1' },
@@ -22,7 +32,9 @@ const REVIEW = buildReview({
 const EDIT = buildReviewEdit({ id: 'owner_lake', revision: 1 }, { rating: 2, text: 'Crowded.' });
 
 describe('creating a review', () => {
-  beforeEach(() => seedDocument('places/lake', { status: 'published' }));
+  beforeEach(() =>
+    Promise.all([acceptRules('owner'), seedDocument('places/lake', { status: 'published' })]),
+  );
 
   test('allows the author at the limits', () => assertSucceeds(createAs('owner', REVIEW)));
 
@@ -72,6 +84,11 @@ describe('creating a review', () => {
     await seedUsage('owner', 'review', { remainingCount: 0, now: Date.now() - 86_400_000 });
     await assertSucceeds(createAs('owner', REVIEW));
   });
+});
+
+test('denies a review by a user who has not accepted the community rules', async () => {
+  await seedDocument('places/lake', { status: 'published' });
+  await assertFails(createAs('owner', REVIEW));
 });
 
 describe('a pending review', () => {

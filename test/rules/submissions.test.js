@@ -13,8 +13,18 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 import { setUpCommunityRules, withFields } from '../support/setUpCommunityRules.js';
 
-const { seed, seedDocument, seedUsage, banUser, createAs, updateAs, deleteAs, getAs, listAs } =
-  setUpCommunityRules();
+const {
+  seed,
+  seedDocument,
+  seedUsage,
+  acceptRules,
+  banUser,
+  createAs,
+  updateAs,
+  deleteAs,
+  getAs,
+  listAs,
+} = setUpCommunityRules();
 
 const CONTENT = {
   values: { name: 'Sentier des pins', category: 'trail', lat: 45, lon: 6, description: '' },
@@ -34,6 +44,8 @@ const APPEAL = {
 };
 
 describe('creating a submission', () => {
+  beforeEach(() => acceptRules('owner'));
+
   const createWith = (field, value) =>
     createAs('owner', withFields(SUBMISSION, { [field]: value }));
 
@@ -81,6 +93,9 @@ describe('creating a submission', () => {
     await assertFails(createAs('owner', SUBMISSION));
   });
 });
+
+test('denies a submission by a user who has not accepted the community rules', () =>
+  assertFails(createAs('owner', SUBMISSION)));
 
 describe('a pending submission', () => {
   beforeEach(() => seed(SUBMISSION));

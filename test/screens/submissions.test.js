@@ -86,9 +86,7 @@ test('asks for the community rules before a first contribution', async () => {
   await pressButton('I accept the rules');
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await readStored(`users/${user.uid}`)).toHaveProperty('rulesAcceptedAt'),
-  );
+  await waitFor(async () => expect(await readStored(`rulesAcceptances/${user.uid}`)).toBeDefined());
 });
 
 test('names each missing field, the consent to the AI check included', async () => {

@@ -1,4 +1,5 @@
 import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
+import { getRulesAcceptancePath } from '@embellie/domain/community/moderation';
 import {
   collection,
   deleteDoc,
@@ -34,6 +35,7 @@ export function setUpCommunityRules() {
   return {
     seedDocument,
     seed: ({ path, data }) => seedDocument(path, data),
+    acceptRules: (uid) => seedDocument(getRulesAcceptancePath(uid), { userId: uid }),
     banUser: (uid) => seedDocument(`users/${uid}`, { role: 'user', banned: true }),
     /** Records that `uid` can add only `remainingCount` more items of `kind` on the day of `now`. */
     seedUsage: (uid, kind, { remainingCount, now = Date.now() }) =>

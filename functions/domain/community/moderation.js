@@ -30,6 +30,14 @@ export function buildContentReport({ uid, targetType, targetId, reason, note = '
   };
 }
 
+export function getRulesAcceptancePath(uid) {
+  return `rulesAcceptances/${uid}`;
+}
+
+export function buildRulesAcceptance({ uid, createdAt }) {
+  return { path: getRulesAcceptancePath(uid), data: { userId: uid, createdAt } };
+}
+
 export function buildBlock({ uid, blockedUserId, blockedName, createdAt }) {
   return {
     path: `blocks/${uid}_${blockedUserId}`,

@@ -2,6 +2,7 @@ import { buildDangerReport, dangerReportSchema } from '@embellie/domain/communit
 import {
   buildBlock,
   buildContentReport,
+  buildRulesAcceptance,
   getTargetPath,
 } from '@embellie/domain/community/moderation';
 import { buildReview, buildReviewEdit } from '@embellie/domain/community/reviews';
@@ -19,9 +20,9 @@ const createdAt = QUEUED_SERVER_TIMESTAMP;
 const enqueueWrite = (type, write) => enqueueWrites([{ type, ...write }]);
 
 export const acceptRules = () => (dispatch, getState) => {
-  const path = `users/${selectUid(getState())}`;
+  const uid = selectUid(getState());
   dispatch(rulesAccepted());
-  dispatch(enqueueWrite('update', { path, data: { rulesAcceptedAt: QUEUED_SERVER_TIMESTAMP } }));
+  dispatch(enqueueWrite('set', buildRulesAcceptance({ uid, createdAt })));
 };
 
 export const addReview = (placeId, values) => (dispatch, getState) => {

@@ -16,8 +16,6 @@ export const contributorSlice = createSlice({
     userDocumentReceived(state, { payload: user }) {
       state.isBanned = Boolean(user.banned);
       state.isModerator = user.role === 'moderator';
-      // An acceptance can still be in the write queue.
-      state.hasAcceptedRules ||= Boolean(user.rulesAcceptedAt);
     },
     rulesAccepted(state) {
       state.hasAcceptedRules = true;
