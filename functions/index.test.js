@@ -39,6 +39,12 @@ test('the declarations load only the Firebase SDKs and the validator', () => {
   expect(libraries.filter((name) => !name.startsWith('firebase-'))).toEqual(['yup']);
 });
 
+test('no declaration imports the first-generation SDK, which loads the Realtime Database', () => {
+  const libraries = listLoadedLibraries(path.join(FUNCTIONS_DIRECTORY, 'index.js'));
+
+  expect(libraries).not.toContain('firebase-functions/v1');
+});
+
 test.each(Object.entries(FUNCTIONS_BY_HEAVY_LIBRARY))(
   '%s loads only with the handlers that use it',
   (library, expectedNames) => {
