@@ -1,4 +1,5 @@
 import { computeDistanceKm } from '@embellie/domain/geo';
+import { normalizeText } from '@embellie/domain/search/normalize';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { listItemsNear } from './spatialIndex.js';
 
@@ -22,8 +23,9 @@ function findMinimum(candidates, getValue) {
 }
 
 /**
- * Returns the town whose built-up area contains `place`, or else the nearest one. Distance alone
- * would put the Eiffel Tower in a suburb, whose centre is nearer than that of Paris.
+ * Returns `{ town, isInside }`: the town that `place` is, or whose built-up area contains it, or else
+ * the nearest one. Distance alone would put the Eiffel Tower in a suburb, whose centre is nearer
+ * than that of Paris.
  */
 function selectLocality(towns, place) {
   const candidates = towns
@@ -32,16 +34,27 @@ function selectLocality(towns, place) {
     .filter(({ distanceKm }) => distanceKm <= MAX_LOCALITY_DISTANCE_KM);
   const getRadiusShare = ({ town, distanceKm }) => distanceKm / estimateTownRadiusKm(town);
   const containingTowns = candidates.filter((candidate) => getRadiusShare(candidate) <= 1);
-  const best =
-    findMinimum(containingTowns, getRadiusShare) ??
-    findMinimum(candidates, ({ distanceKm }) => distanceKm);
-  return best?.town;
+  const placeName = normalizeText(place.name);
+  const match =
+    candidates.find(({ town }) => normalizeText(town.name) === placeName) ??
+    findMinimum(containingTowns, getRadiusShare);
+  if (match) return { town: match.town, isInside: true };
+  return { town: findMinimum(candidates, ({ distanceKm }) => distanceKm)?.town, isInside: false };
 }
 
-/** Returns `place` with its `country`, `locality` and `localityNames`, where they are known. */
+/**
+ * Returns `place` with its `country`, `locality` and `localityNames`, where they are known.
+ * `isOutsideLocality` marks a locality that is only the nearest town, often of another commune.
+ */
 export async function locatePlace(townIndex, place) {
   const country = place.country ?? findCountryCode(place);
   const towns = await listItemsNear(townIndex, place, MAX_LOCALITY_DISTANCE_KM);
-  const town = selectLocality(towns, { ...place, country });
-  return { ...place, country, locality: town?.name, localityNames: town?.names };
+  const { town, isInside } = selectLocality(towns, { ...place, country });
+  return {
+    ...place,
+    country,
+    locality: town?.name,
+    localityNames: town?.names,
+    isOutsideLocality: town && !isInside ? true : undefined,
+  };
 }

@@ -76,6 +76,7 @@ describe('importPlaces', () => {
       ...CASTLE,
       country: 'FR',
       locality: 'Sarzeau',
+      isOutsideLocality: true,
       popularity: 30,
       source: 'import',
       status: 'published',
@@ -90,6 +91,13 @@ describe('importPlaces', () => {
     await seedCatalogue({ towns }, database);
     const { placeId } = await importRecord({ ...RECORD, lat: 48.85, lon: 2.295 });
     expect((await readPlace(placeId)).locality).toBe('Paris');
+  });
+
+  test('puts a village in the town of its name, although its centre is 3 km away', async () => {
+    await seedCatalogue({ towns: [{ name: 'Sarzeau', lat: 47.528, lon: -2.769 }] }, database);
+    const { placeId } = await importRecord({ ...RECORD, name: 'SARZEAU', category: 'village' });
+    const { locality, isOutsideLocality } = await readPlace(placeId);
+    expect([locality, isOutsideLocality]).toEqual(['Sarzeau', undefined]);
   });
 
   test('writes nothing when two sources that disagree are imported again', async () => {

@@ -37,6 +37,7 @@ describe('searchPlaces', () => {
         ...WET_LAKE,
         id: expect.any(String),
         locality: 'Testavík',
+        isOutsideLocality: true,
         distanceKm: expect.closeTo(1.11, 2),
         ratingAvg: 0,
         ratingCount: 0,

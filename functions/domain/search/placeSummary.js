@@ -8,6 +8,7 @@ const SUMMARY_FIELDS = [
   'lon',
   'locality',
   'localityNames',
+  'isOutsideLocality',
   'popularity',
   'ratingAvg',
   'ratingCount',

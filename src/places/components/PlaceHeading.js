@@ -1,6 +1,5 @@
 import { computeDistanceKm } from '@embellie/domain/geo';
 import { getLocalizedName } from '@embellie/domain/languages';
-import { getLocalizedLocality } from '@embellie/domain/search/placeSummary';
 import { StyleSheet, View } from 'react-native';
 
 import { useUserPosition } from '../../explore/hooks/useUserPosition.js';
@@ -9,11 +8,13 @@ import { layout } from '../../ui/layout.js';
 import { Rating } from '../../ui/Rating.js';
 import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
+import { useDescribeLocality } from '../hooks/useDescribeLocality.js';
 import { PlaceCaption } from './PlaceCaption.js';
 
 export function PlaceHeading({ place }) {
   const { language } = useFormatters();
   const { position } = useUserPosition();
+  const describeLocality = useDescribeLocality();
 
   return (
     <View style={styles.heading}>
@@ -25,7 +26,7 @@ export function PlaceHeading({ place }) {
       </View>
       <PlaceCaption
         category={place.category}
-        locality={getLocalizedLocality(place, language)}
+        locality={describeLocality(place)}
         distanceKm={position && computeDistanceKm(position, place)}
       />
     </View>

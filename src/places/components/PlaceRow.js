@@ -1,5 +1,4 @@
 import { getLocalizedName } from '@embellie/domain/languages';
-import { getLocalizedLocality } from '@embellie/domain/search/placeSummary';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -9,13 +8,14 @@ import { layout } from '../../ui/layout.js';
 import { Rating } from '../../ui/Rating.js';
 import { Text } from '../../ui/Text.js';
 import { radii, spacing } from '../../ui/theme.js';
+import { useDescribeLocality } from '../hooks/useDescribeLocality.js';
 import { PlaceCaption } from './PlaceCaption.js';
 import { PlaceCover } from './PlaceCover.js';
 
 /** A place summary in a list. `children` go under its text, and `trailing` on its right. */
 export function PlaceRow({ place, onPress, trailing, coverSize = 72, style, children, ...props }) {
   const { language } = useFormatters();
-  const locality = getLocalizedLocality(place, language);
+  const locality = useDescribeLocality()(place);
 
   return (
     <Card

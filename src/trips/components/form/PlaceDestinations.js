@@ -1,6 +1,6 @@
-import { getLocalizedLocality } from '@embellie/domain/search/placeSummary';
 import { useTranslation } from 'react-i18next';
 import { useSearchPlacesInfiniteQuery } from '../../../explore/services/searchApi.js';
+import { useDescribeLocality } from '../../../places/hooks/useDescribeLocality.js';
 import { ListGroup } from '../../../ui/ListGroup.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { Text } from '../../../ui/Text.js';
@@ -14,15 +14,14 @@ const SEARCH_AREA = { center: { lat: 46.6, lon: 2.4 }, radiusKm: 5, sortBy: 'pop
 export function PlaceDestinations({ query, onSelect }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
+  const describeLocality = useDescribeLocality();
   const { currentData } = useSearchPlacesInfiniteQuery({ ...SEARCH_AREA, query, language });
   const { places = [], outOfRadiusPlaces = [] } = currentData?.pages[0] ?? {};
   const matches = [...outOfRadiusPlaces, ...places].slice(0, MAX_PLACE_COUNT);
   if (matches.length === 0) return null;
 
   const describePlace = (place) =>
-    [t(`categories.${place.category}`), getLocalizedLocality(place, language)]
-      .filter(Boolean)
-      .join(' · ');
+    [t(`categories.${place.category}`), describeLocality(place)].filter(Boolean).join(' · ');
 
   return (
     <>
