@@ -19,6 +19,11 @@ export function parseCalendarDate(date) {
   return parseISO(date);
 }
 
+/** Returns the month of `date`, from 1 to 12. */
+export function getCalendarMonth(date) {
+  return Number(date.slice(5, 7));
+}
+
 export function addCalendarDays(date, dayCount) {
   return toCalendarDate(addDays(parseISO(date), dayCount));
 }

@@ -1,6 +1,9 @@
 // A month's normals are `{ month, avgT, avgTMax, rainDays }`, with `month` from 1 to 12.
 // A ClimateMonth adds `score`, from 0 to 100.
+import { millisecondsInWeek } from 'date-fns/constants';
+import { getCalendarMonth } from './calendar.js';
 import { computeComfort } from './comfort.js';
+import { snapToGrid } from './geo.js';
 
 const CLIMATE_YEAR_COUNT = 10;
 
@@ -9,15 +12,14 @@ const MONTH_LENGTHS = [31, 28.25, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 // About 11 km, the resolution of the ERA5-Land reanalysis behind the archive.
 const CELLS_PER_DEGREE = 10;
 // The archive lags five days, so the previous year is incomplete at the start of January.
-const ARCHIVE_LAG_MS = 7 * 24 * 60 * 60 * 1000;
+const ARCHIVE_LAG_MS = millisecondsInWeek;
 const MIN_VALUE_COUNT_PER_MONTH = 28;
 const MIN_FAIR_SCORE = 40;
 const BEST_SEASON_SCORE_RATIO = 0.85;
 
 /** Returns the centre of the grid cell whose climate stands for a coordinate. */
-export function snapToClimateCell({ lat, lon }) {
-  const snapDegrees = (degrees) => Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
-  return { lat: snapDegrees(lat), lon: snapDegrees(lon) };
+export function snapToClimateCell(coordinate) {
+  return snapToGrid(coordinate, CELLS_PER_DEGREE);
 }
 
 /** Returns the last ten whole years that the archive holds at `now`. */
@@ -43,7 +45,7 @@ function roundToTenth(value) {
 export function computeNormals(archiveDays) {
   const normals = MONTH_LENGTHS.map((monthLength, index) => {
     const month = index + 1;
-    const days = archiveDays.filter(({ date }) => Number(date.slice(5, 7)) === month);
+    const days = archiveDays.filter(({ date }) => getCalendarMonth(date) === month);
     const rainFlags = days
       .filter(({ precipMm }) => precipMm !== null)
       .map(({ precipMm }) => Number(precipMm >= RAIN_DAY_THRESHOLD_MM));

@@ -52,6 +52,12 @@ export function computeBounds(coordinates) {
   return bounds;
 }
 
+/** Returns the nearest node of a grid that has `nodesPerDegree` on both axes. */
+export function snapToGrid({ lat, lon }, nodesPerDegree) {
+  const snapDegrees = (degrees) => Math.round(degrees * nodesPerDegree) / nodesPerDegree;
+  return { lat: snapDegrees(lat), lon: snapDegrees(lon) };
+}
+
 export function isInBounds({ lat, lon }, [west, south, east, north]) {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }

@@ -1,10 +1,12 @@
 // A WeatherDay is `{ date, tMin, tMax, windKmh, precipMm, uvMax, code }`. A null value is unknown.
 // A forecast is `{ days, fetchedAt, utcOffsetSeconds }`, with `fetchedAt` in epoch milliseconds.
+import { millisecondsInHour } from 'date-fns/constants';
 import { computeComfort } from './comfort.js';
+import { snapToGrid } from './geo.js';
 
 export const FORECAST_DAY_COUNT = 16;
 export const PLACE_FORECAST_DAY_COUNT = 7;
-const FORECAST_LIFETIME_MS = 3 * 60 * 60 * 1000;
+const FORECAST_LIFETIME_MS = 3 * millisecondsInHour;
 const RAIN_THRESHOLD_MM = 2;
 const HEAVY_RAIN_THRESHOLD_MM = 5;
 const HIGH_UV_INDEX = 6;
@@ -115,7 +117,6 @@ export function toForecastKey({ lat, lon }) {
 }
 
 /** Returns the centre of the 0.1° area around a coordinate, so that list rows share a forecast. */
-export function snapToForecastArea({ lat, lon }) {
-  const snapDegrees = (degrees) => Math.round(degrees * AREAS_PER_DEGREE) / AREAS_PER_DEGREE;
-  return { lat: snapDegrees(lat), lon: snapDegrees(lon) };
+export function snapToForecastArea(coordinate) {
+  return snapToGrid(coordinate, AREAS_PER_DEGREE);
 }

@@ -1,3 +1,4 @@
+import { getCalendarMonth } from '@embellie/domain/calendar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -15,7 +16,7 @@ import { ClimateChart } from './ClimateChart.js';
 export function ClimateCard({ place }) {
   const { t } = useTranslation();
   const format = useFormatters();
-  const currentMonth = Number(useToday().slice(5, 7));
+  const currentMonth = getCalendarMonth(useToday());
   const { currentData, isFetching, error, refetch } = useGetClimateQuery(
     buildClimateRequest(place),
   );

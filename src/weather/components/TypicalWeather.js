@@ -1,3 +1,4 @@
+import { getCalendarMonth } from '@embellie/domain/calendar';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { Banner } from '../../ui/Banner.js';
@@ -11,7 +12,7 @@ export function TypicalWeather({ coordinate, date }) {
   const { currentData } = useGetClimateQuery(buildClimateRequest(coordinate));
   if (!currentData) return null;
 
-  const { avgTMax, rainDays } = currentData.months[Number(date.slice(5, 7)) - 1];
+  const { avgTMax, rainDays } = currentData.months[getCalendarMonth(date) - 1];
   return (
     <Banner
       icon="chart-bar"
