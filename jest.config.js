@@ -16,6 +16,8 @@ const MODULE_PACKAGES = listModulePackages().map((name) => `${name}/`);
 const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@gorhom'];
 const createIgnorePattern = (packages) => `/node_modules/(?!${packages.join('|')})`;
 
+const SELECT_BACKEND_PATH = '<rootDir>/test/support/selectWorkerBackend.js';
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
@@ -45,7 +47,7 @@ function createScreenProject(platform, fileNames) {
     testMatch: [`<rootDir>/test/screens/${fileNames}.test.js`, '<rootDir>/src/**/[A-Z]*.test.js'],
     testEnvironment: '<rootDir>/test/support/ScreenEnvironment.cjs',
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFiles: [SELECT_BACKEND_PATH, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
     transform: {
       '\\.m?[jt]sx?$': [
@@ -68,9 +70,15 @@ export default {
     {
       ...nodeProject,
       displayName: 'backend',
+      setupFiles: [SELECT_BACKEND_PATH],
       testMatch: ['<rootDir>/test/{rules,integration}/**/*.test.js'],
     },
-    { ...nodeProject, displayName: 'browser', testMatch: ['<rootDir>/test/browser/**/*.test.js'] },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      setupFiles: [SELECT_BACKEND_PATH],
+      testMatch: ['<rootDir>/test/browser/**/*.test.js'],
+    },
     createScreenProject('ios', '*'),
     createScreenProject('android', ANDROID_TEST_FILES),
   ],

@@ -6,12 +6,14 @@ import { createFirebaseClients } from '../src/platform/firebase.js';
 
 const PROJECT_ID = 'demo-embellie';
 
-/** The ports that the launcher hands to the bundlers. */
-export const BUNDLED_PORTS = {
-  auth: Number(process.env.EXPO_PUBLIC_AUTH_PORT),
-  firestore: Number(process.env.EXPO_PUBLIC_FIRESTORE_PORT),
-  functions: Number(process.env.EXPO_PUBLIC_FUNCTIONS_PORT),
-};
+/** Returns the ports that the launcher hands to the bundlers, each increased by `offset`. */
+export function getBundledPorts(offset = 0) {
+  return {
+    auth: Number(process.env.EXPO_PUBLIC_AUTH_PORT) + offset,
+    firestore: Number(process.env.EXPO_PUBLIC_FIRESTORE_PORT) + offset,
+    functions: Number(process.env.EXPO_PUBLIC_FUNCTIONS_PORT) + offset,
+  };
+}
 
 /** Returns the backend services, pointed at the emulators on `host`. */
 export function createEmulatorServices({ host, ports, persistence, appName }) {

@@ -15,10 +15,12 @@ const DEFAULT_PORTS = {
   tasks: 8087,
   weather: 8088,
   ai: 8089,
+  inspector: 8090,
 };
 
-/** `scratch` is the disposable backend of the data checks, benchmarks and screenshots. */
-const SET_OFFSETS = { dev: 0, scratch: 25, test: 50 };
+// `scratch` is the disposable backend of the data checks, benchmarks and screenshots. Each Jest
+// worker has one of the test sets.
+const SET_OFFSETS = { dev: 0, scratch: 25, test1: 50, test2: 75 };
 const MAX_PORT_OFFSET = 50_000;
 
 export function getPortOffset(environment = process.env) {
@@ -31,7 +33,7 @@ export function getPortOffset(environment = process.env) {
   return Number(value);
 }
 
-/** Returns the port of each server in the set `setName`: `dev`, `test` or `scratch`. */
+/** Returns the port of each server in the set `setName`, a key of `SET_OFFSETS`. */
 export function getPorts(setName = 'dev', environment = process.env) {
   const offset = SET_OFFSETS[setName] + getPortOffset(environment);
   return Object.fromEntries(

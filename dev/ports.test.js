@@ -10,7 +10,9 @@ describe('getPorts', () => {
   });
 
   it('shares no port between sets or between offsets that are multiples of 100', () => {
-    const ports = ['dev', 'test', 'scratch'].flatMap((name) => Object.values(getPorts(name, {})));
+    const ports = ['dev', 'scratch', 'test1', 'test2'].flatMap((name) =>
+      Object.values(getPorts(name, {})),
+    );
 
     expect(new Set(ports.map((port) => port % 100)).size).toBe(ports.length);
   });

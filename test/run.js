@@ -1,7 +1,7 @@
 // `npm test`: starts what the selected test files need, then runs Jest with the given arguments.
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { getWorkingDirectory, selectBackend, startBackend } from '../dev/backend/startBackend.js';
+import { getBackendEnvironment } from '../dev/backend/environment.js';
+import { getWorkingDirectory } from '../dev/backend/startBackend.js';
 import { getPorts } from '../dev/ports.js';
 import { serveStaticPreview } from '../dev/preview/bundlers.js';
 import { findChromium } from '../dev/preview/chromium.js';
@@ -9,12 +9,12 @@ import { assertServerRunning } from '../dev/processes/prerequisites.js';
 import { runCommand } from '../dev/processes/runCommand.js';
 import { runProcess } from '../dev/processes/startProcess.js';
 import { ROOT_DIRECTORY } from '../dev/project.js';
-import { activateSharedDataset } from './support/sharedDataset.js';
+import { startTestBackends, TEST_SET_NAMES } from './support/testBackends.js';
 
 const REUSE_OPTION = '--reuse-backend';
-const WORKER_OPTION_PATTERN = /^(-i$|-w|--runInBand|--maxWorkers)/;
-// Each worker holds a React Native module graph, and all of them share one set of emulators.
-const MAX_WORKER_COUNT = 4;
+const IN_BAND_OPTIONS = ['-i', '--runInBand'];
+// The preview is bundled with this set's ports, and reaches another set through `portOffset`.
+const [PREVIEW_SET_NAME] = TEST_SET_NAMES;
 const JEST_OPTIONS = { cwd: ROOT_DIRECTORY, preferLocal: true };
 
 /** Lists the test files that `jestArguments` select, relative to the repository. */
@@ -31,19 +31,21 @@ async function listTestFiles(scope, jestArguments) {
   return JSON.parse(stdout).map((filePath) => path.relative(ROOT_DIRECTORY, filePath));
 }
 
-function listWorkerArguments(jestArguments) {
-  if (jestArguments.some((argument) => WORKER_OPTION_PATTERN.test(argument))) return [];
-  return [`--maxWorkers=${Math.min(MAX_WORKER_COUNT, availableParallelism())}`];
+/** Returns the variables that point a Jest worker at the backend of the set `setName`. */
+function getWorkerEnvironment(setName) {
+  const ports = getPorts(setName);
+  const portOffset = ports.firestore - getPorts(PREVIEW_SET_NAME).firestore;
+  return { ...getBackendEnvironment(ports), PREVIEW_PORT_OFFSET: String(portOffset) };
 }
 
-async function prepareBackend(scope, testFiles) {
-  selectBackend('test');
+async function prepareBackends(scope, setNames) {
   if (process.argv.includes(REUSE_OPTION)) {
-    await assertServerRunning(getPorts('test').functions, 'npm run test:backend');
-  } else if (testFiles.some((file) => file.startsWith('test/'))) {
-    console.log(`Starting the test backend (logs in ${getWorkingDirectory('test')})`);
-    await startBackend(scope, 'test');
-    await activateSharedDataset();
+    await assertServerRunning(getPorts(setNames[0]).functions, 'npm run test:backend');
+  } else {
+    console.log(
+      `Starting the test backends (logs in ${setNames.map(getWorkingDirectory).join(', ')})`,
+    );
+    await startTestBackends(scope, setNames);
   }
 }
 
@@ -51,15 +53,23 @@ async function preparePreview(scope, testFiles) {
   if (!testFiles.some((file) => file.startsWith('test/browser/'))) return;
   await findChromium();
   console.log('Bundling the browser preview');
-  process.env.PREVIEW_URL = await serveStaticPreview(scope, 'test');
+  process.env.PREVIEW_URL = await serveStaticPreview(scope, PREVIEW_SET_NAME);
 }
 
 await runCommand(async (scope) => {
   const jestArguments = process.argv.slice(2).filter((argument) => argument !== REUSE_OPTION);
   const testFiles = await listTestFiles(scope, jestArguments);
-  await Promise.all([prepareBackend(scope, testFiles), preparePreview(scope, testFiles)]);
+  const isInBand = jestArguments.some((argument) => IN_BAND_OPTIONS.includes(argument));
+  const setNames = TEST_SET_NAMES.slice(0, isInBand ? 1 : TEST_SET_NAMES.length);
+  if (testFiles.some((file) => file.startsWith('test/'))) {
+    await Promise.all([prepareBackends(scope, setNames), preparePreview(scope, testFiles)]);
+  }
 
-  const command = ['jest', ...listWorkerArguments(jestArguments), ...jestArguments];
-  const { exitCode } = await runProcess(scope, command, { ...JEST_OPTIONS, stdio: 'inherit' });
+  const workerArguments = isInBand ? [] : [`--maxWorkers=${setNames.length}`];
+  const { exitCode } = await runProcess(scope, ['jest', ...workerArguments, ...jestArguments], {
+    ...JEST_OPTIONS,
+    env: { TEST_BACKEND_ENVIRONMENTS: JSON.stringify(setNames.map(getWorkerEnvironment)) },
+    stdio: 'inherit',
+  });
   return exitCode ?? 1;
 });

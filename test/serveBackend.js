@@ -1,11 +1,9 @@
-// `npm run test:backend`: keeps the test backend running for `npm test -- --reuse-backend`.
-import { startBackend } from '../dev/backend/startBackend.js';
+// `npm run test:backend`: keeps the test backends running for `npm test -- --reuse-backend`.
 import { runCommand, waitUntilStopped } from '../dev/processes/runCommand.js';
-import { activateSharedDataset } from './support/sharedDataset.js';
+import { startTestBackends, TEST_SET_NAMES } from './support/testBackends.js';
 
 await runCommand(async (scope) => {
-  await startBackend(scope, 'test', { onLine: console.log });
-  await activateSharedDataset();
-  console.log(`The test backend is ready (process ${process.pid}).`);
+  await startTestBackends(scope, TEST_SET_NAMES, { onLine: console.log });
+  console.log(`The test backends are ready (process ${process.pid}).`);
   await waitUntilStopped();
 });

@@ -16,6 +16,7 @@ const EMULATOR_PORT_NAMES = [
   'websocket',
   'eventarc',
   'tasks',
+  'inspector',
 ];
 
 /** Returns the ignored directory that holds the logs and saved data of the set `setName`. */

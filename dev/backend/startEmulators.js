@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { startProcess } from '../processes/startProcess.js';
 import { PROJECT_ID } from '../project.js';
 import { UsageError } from '../UsageError.js';
@@ -11,6 +12,8 @@ import { getBackendEnvironment } from './environment.js';
 const DISCOVERY_TIMEOUT_S = 120;
 // The emulator holds every document in memory. The heap starts small and grows only with the data.
 const JAVA_OPTIONS = '-Xms64m -XX:+UseSerialGC';
+const PRELOAD_PATH = fileURLToPath(new URL('./disableKeepAlive.cjs', import.meta.url));
+const SEQUENTIAL_ENVIRONMENT = { NODE_OPTIONS: `--require=${JSON.stringify(PRELOAD_PATH)}` };
 
 function createCliEnvironment(ports, temporaryDirectory) {
   return {
@@ -31,9 +34,11 @@ function createCliEnvironment(ports, temporaryDirectory) {
 /**
  * Starts the Auth, Firestore and Functions emulators, which log to `workingDirectory`.
  * With `dataDirectory`, they load their data from it and save to it when they stop.
+ * With `isSequential`, one process runs every function, one call at a time. Otherwise each
+ * concurrent call starts a process of its own, which costs about 2 s of CPU.
  */
 export async function startEmulators(scope, options) {
-  const { ports, host, workingDirectory, dataDirectory, onLine } = options;
+  const { ports, host, workingDirectory, dataDirectory, isSequential, onLine } = options;
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'embellie-'));
   scope.defer(() => rm(temporaryDirectory, { recursive: true, force: true }));
   await writeEmulatorConfig({ workingDirectory, ports, host });
@@ -43,12 +48,23 @@ export async function startEmulators(scope, options) {
   const logPath = path.join(workingDirectory, 'emulators.log');
   const log = createWriteStream(logPath);
   const dataArguments = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
+  const modeArguments = isSequential ? [`--inspect-functions=${ports.inspector}`] : [];
   let hasLoadFailed = false;
   await startProcess(scope, {
     name: 'The Firebase CLI',
-    command: ['firebase', 'emulators:start', '--project', PROJECT_ID, ...dataArguments],
+    command: [
+      'firebase',
+      'emulators:start',
+      '--project',
+      PROJECT_ID,
+      ...dataArguments,
+      ...modeArguments,
+    ],
     cwd: workingDirectory,
-    env: createCliEnvironment(ports, temporaryDirectory),
+    env: {
+      ...createCliEnvironment(ports, temporaryDirectory),
+      ...(isSequential && SEQUENTIAL_ENVIRONMENT),
+    },
     readyPattern: /All emulators ready/,
     onLine(line) {
       log.write(`${line}\n`);

@@ -9,6 +9,7 @@ import {
   getWorkingDirectory,
   startBackend,
 } from '../backend/startBackend.js';
+import { warmFunctions } from '../backend/warmFunctions.js';
 import { getPorts } from '../ports.js';
 import { getDevPreviewUrl, startPhoneBundler, startPreviewBundler } from '../preview/bundlers.js';
 import { assertPortsFree } from '../processes/prerequisites.js';
@@ -17,7 +18,6 @@ import { LOOPBACK_HOST } from '../project.js';
 import { DEMO_LOGIN, MODERATOR_LOGIN } from './demoLogin.js';
 import { startJobs } from './jobs.js';
 import { seedBackend } from './seedBackend.js';
-import { warmFunctions } from './warmFunctions.js';
 
 // Function output (>), problems, and the links that the Auth emulator prints instead of emailing.
 const PRINTED_LINE_PATTERN = /^>|^[⚠⬢]\s+(functions|firestore)|To reset the password/;

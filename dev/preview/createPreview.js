@@ -50,7 +50,8 @@ function createPageActions(page) {
 
 /** Returns a driver of the preview at `url`, in a new browser profile. Call `open` to load it. */
 export async function createPreview(browser, options) {
-  const { url, language = 'en', viewport = PHONE_VIEWPORT, deviceScaleFactor = 1 } = options;
+  const { url, portOffset = 0, language = 'en' } = options;
+  const { viewport = PHONE_VIEWPORT, deviceScaleFactor = 1 } = options;
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor,
@@ -68,7 +69,7 @@ export async function createPreview(browser, options) {
 
   /** Loads or restarts the app. Takes `position`, `location` (a permission status) and `link`. */
   async function open({ position, ...parameters } = {}) {
-    const query = new URLSearchParams(parameters);
+    const query = new URLSearchParams({ portOffset, ...parameters });
     if (position) query.set('position', `${position.lat},${position.lon}`);
     await page.goto(`${url}/?${query}`, { timeout: LOAD_TIMEOUT_MS });
     await page.locator('#root [role]').first().waitFor({ state: 'attached' });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { warmFunctions } from '../../dev/launcher/warmFunctions.js';
 import { pressCalendarDate } from '../../dev/preview/pressCalendarDate.js';
 import { getDate } from '../../dev/screenshots/seedTrip.js';
 import { getDatabase, waitUntil } from '../support/backend.js';
@@ -20,7 +19,6 @@ const DRAG_HOLD_MS = 500;
 const startPreview = setUpBrowser();
 
 // On a busy machine, starting a function's worker can outlast the app's request timeout.
-beforeAll(warmFunctions);
 
 async function signUp({ fillField, pressButton }) {
   await pressButton(/Create an account/);

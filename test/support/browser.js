@@ -20,7 +20,9 @@ export function setUpBrowser() {
   afterAll(() => browser.close());
 
   return async function startPreview(options) {
-    previews.push(await createPreview(browser, { url: process.env.PREVIEW_URL, ...options }));
+    const url = process.env.PREVIEW_URL;
+    const portOffset = process.env.PREVIEW_PORT_OFFSET;
+    previews.push(await createPreview(browser, { url, portOffset, ...options }));
     return previews.at(-1);
   };
 }

@@ -1,10 +1,9 @@
 import { activateDataset } from '../../functions/datasets/activeDataset.js';
-import { getDatabase } from '../../functions/shared/firestore.js';
 
 export const SHARED_DATASET_VERSION = 'shared';
 
 /** Activates an empty dataset, so that tests add cells without switching the shared pointer. */
-export async function activateSharedDataset() {
+export async function activateSharedDataset(database) {
   const dataset = { version: SHARED_DATASET_VERSION, extracts: [], layers: {} };
-  await activateDataset(getDatabase(), dataset, { activatedAt: 0 });
+  await activateDataset(database, dataset, { activatedAt: 0 });
 }

@@ -11,4 +11,5 @@ export const previewOptions = {
   position: query.has('position') ? parsePosition(query.get('position')) : ANNECY,
   locationPermission: query.get('location') ?? 'granted',
   link: query.get('link'),
+  portOffset: Number(query.get('portOffset')),
 };

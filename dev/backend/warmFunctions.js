@@ -1,4 +1,4 @@
-import { getFunctionsUrl } from '../backend/functionsClient.js';
+import { getFunctionsUrl } from './functionsClient.js';
 
 // The functions behind the first screens. The others start on their first call.
 const CALLABLE_NAMES = [
