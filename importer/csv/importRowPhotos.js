@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { refreshPlaceActivity } from '../../functions/community/placeActivity.js';
 import { getPhotoReference, writePhoto } from '../../functions/photos/photoStore.js';
 import { assertImageSize, ImageError, processImage } from '../../functions/photos/processImage.js';
+import { settleTasks } from '../../functions/shared/settleTasks.js';
 import { RowError } from './parseCells.js';
 
 const CONCURRENCY = 4;
@@ -43,7 +44,6 @@ async function storePhoto(database, csvPath, { record, photo, placeId }) {
     writePhoto(batch, reference, await processImage(bytes), { ...fields, importHash });
     await batch.commit();
   }
-  await refreshPlaceActivity(database, placeId);
   return isChanged;
 }
 
@@ -53,16 +53,24 @@ async function storePhoto(database, csvPath, { record, photo, placeId }) {
  */
 export async function importRowPhotos(database, csvPath, rows) {
   const outcome = { storedCount: 0, unchangedCount: 0, skippedRows: [] };
-  await pLimit(CONCURRENCY).map(rows, async (row) => {
+  const placeIds = new Set();
+
+  async function importRow(row) {
     try {
       const isChanged = await storePhoto(database, csvPath, row);
       outcome[isChanged ? 'storedCount' : 'unchangedCount'] += 1;
+      placeIds.add(row.placeId);
     } catch (error) {
       if (!(error instanceof RowError || error instanceof ImageError)) throw error;
       const reason = IMAGE_REASONS[error.reason] ?? error.message;
       outcome.skippedRows.push({ rowNumber: row.rowNumber, reason, value: row.photo.path });
     }
-  });
+  }
+
+  const limit = pLimit(CONCURRENCY);
+  await settleTasks(rows.map((row) => limit(importRow, row)));
+  // A refresh locks the photos that it queries, and the write of another photo could time out on it.
+  for (const placeId of placeIds) await refreshPlaceActivity(database, placeId);
   outcome.skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   return outcome;
 }
