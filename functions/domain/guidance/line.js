@@ -1,4 +1,4 @@
-import { computeBearing, computeBounds, computeCircleBounds } from '../geo.js';
+import { computeBearing, computeBounds, computeCircleBounds, doBoundsIntersect } from '../geo.js';
 import { projectOntoLine } from '../routing/geometry.js';
 import { findFloorIndex, interpolateAt } from '../sortedSearch.js';
 import { listCumulativeDistances } from '../track.js';
@@ -40,10 +40,6 @@ export function findPointIndex(line, alongM) {
   return findFloorIndex(line.distances, alongM);
 }
 
-function hasOverlap([west, south, east, north], other) {
-  return west <= other[2] && east >= other[0] && south <= other[3] && north >= other[1];
-}
-
 function projectOntoEdge({ points, distances }, position, index) {
   const { distanceM, fraction } = projectOntoLine(position, [points[index], points[index + 1]]);
   const alongM = distances[index] + fraction * (distances[index + 1] - distances[index]);
@@ -65,7 +61,7 @@ function isLocalMinimum({ index, fraction, offsetM }, listIndex, projections) {
 export function listApproaches(line, position, radiusM) {
   const searchBounds = computeCircleBounds(position, radiusM / 1000);
   return line.chunks
-    .filter(({ bounds }) => hasOverlap(bounds, searchBounds))
+    .filter(({ bounds }) => doBoundsIntersect(bounds, searchBounds))
     .flatMap(({ startIndex, endIndex }) =>
       Array.from({ length: endIndex - startIndex }, (_, edgeOffset) =>
         projectOntoEdge(line, position, startIndex + edgeOffset),
