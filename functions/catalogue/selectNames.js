@@ -5,7 +5,7 @@ const ENGLISH_WORDS = new Set(
   [
     'of the and abbey basilica bay beach bridge castle cathedral cave caves chapel church falls',
     'forest fortress gallery garden gardens gate house island lake lighthouse market monastery',
-    'mount museum palace park square tower valley waterfall',
+    'mount museum museums palace park square tower valley waterfall',
   ].flatMap((words) => words.split(' ')),
 );
 
