@@ -25,7 +25,7 @@ function createConditions(precipitationsMm, today = '2027-06-10') {
   return { forecastDays, today };
 }
 
-function summarise({ type, wetDay, dryDay }) {
+function describeRearrangement({ type, wetDay, dryDay }) {
   const listIds = (day) => day.places.map((place) => place.id).sort();
   return { type, [wetDay.date]: listIds(wetDay), [dryDay.date]: listIds(dryDay) };
 }
@@ -61,7 +61,7 @@ test.each([
 describe('findRearrangement', () => {
   test('swaps an outdoor wet day with an indoor dry day', () => {
     const trip = createTripFixture([[lake], [beach], [museum]]);
-    expect(summarise(findRearrangement(trip, createConditions([0, 9, 0])))).toEqual({
+    expect(describeRearrangement(findRearrangement(trip, createConditions([0, 9, 0])))).toEqual({
       type: 'swap',
       '2027-06-19': ['museum'],
       '2027-06-20': ['beach'],
@@ -73,13 +73,13 @@ describe('findRearrangement', () => {
       [lake, castle],
       [beach, museum],
     ];
-    expect(summarise(findRearrangement(createTripFixture(days), createConditions([0, 9])))).toEqual(
-      {
-        type: 'regroup',
-        '2027-06-18': ['beach', 'lake'],
-        '2027-06-19': ['castle', 'museum'],
-      },
-    );
+    expect(
+      describeRearrangement(findRearrangement(createTripFixture(days), createConditions([0, 9]))),
+    ).toEqual({
+      type: 'regroup',
+      '2027-06-18': ['beach', 'lake'],
+      '2027-06-19': ['castle', 'museum'],
+    });
   });
 
   test.each([

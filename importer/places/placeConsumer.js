@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@embellie/domain/geo';
 import { computeSignedArea, findInteriorPoint } from '../osm/polygons.js';
-import { categorize } from './categorize.js';
+import { categorizeTags } from './categorizeTags.js';
 import { describePlace } from './describePlace.js';
 import { computePopularity } from './popularity.js';
 import { removeDuplicates } from './removeDuplicates.js';
@@ -18,28 +18,28 @@ export function createPlaceConsumer({ onPlaces }) {
   const places = [];
 
   function addPlace(osmId, tags, { lat, lon }) {
-    const category = categorize(tags);
+    const category = categorizeTags(tags);
     const popularity = computePopularity(category, tags);
     places.push({ ...describePlace(osmId, tags), category, lat, lon, popularity });
   }
 
   return {
     onNode(node) {
-      if (categorize(node.tags)) addPlace(`node/${node.id}`, node.tags, node);
+      if (categorizeTags(node.tags)) addPlace(`node/${node.id}`, node.tags, node);
     },
 
     // A commune's boundary repeats the tags of its village node, far from the village centre.
-    acceptsArea: (tags) => tags.boundary !== 'administrative' && categorize(tags) !== null,
+    acceptsArea: (tags) => tags.boundary !== 'administrative' && categorizeTags(tags) !== null,
     onArea({ osmId, tags, polygons: [largestPolygon] }) {
       const isPond =
-        categorize(tags) === 'lake' &&
+        categorizeTags(tags) === 'lake' &&
         !tags.wikidata &&
         computeAreaM2(largestPolygon[0]) < MIN_LAKE_AREA_M2;
       if (!isPond) addPlace(osmId, tags, findInteriorPoint(largestPolygon));
     },
 
     // Beaches, gorges, cliffs and aqueducts can be mapped as lines.
-    acceptsWay: (tags) => categorize(tags) !== null,
+    acceptsWay: (tags) => categorizeTags(tags) !== null,
     onWay({ id, tags, nodeIds, coordinates }) {
       if (nodeIds[0] === nodeIds.at(-1)) return;
       addPlace(`way/${id}`, tags, coordinates[Math.floor(coordinates.length / 2)]);

@@ -1,10 +1,10 @@
-import { categorize } from './categorize.js';
+import { categorizeTags } from './categorizeTags.js';
 import { createPlaceConsumer } from './placeConsumer.js';
 import { computePopularity } from './popularity.js';
 
 const ARTICLE = { wikipedia: 'fr:Article', wikidata: 'Q1' };
 
-describe('categorize', () => {
+describe('categorizeTags', () => {
   it.each([
     ['beach', { natural: 'beach' }],
     ['waterfall', { waterway: 'waterfall' }],
@@ -21,7 +21,7 @@ describe('categorize', () => {
     ['natural_site', { natural: 'peak', ...ARTICLE }],
     ['other', { tourism: 'zoo' }],
   ])('gives %s for %j', (expected, tags) => {
-    expect(categorize({ name: 'Les Tilleuls', ...tags })).toBe(expected);
+    expect(categorizeTags({ name: 'Les Tilleuls', ...tags })).toBe(expected);
   });
 
   it.each([
@@ -34,7 +34,7 @@ describe('categorize', () => {
     ['a river', { natural: 'water', water: 'river' }],
     ['one ride of a theme park', { tourism: 'attraction', attraction: 'roller_coaster' }],
   ])('leaves out %s', (_description, tags) => {
-    expect(categorize({ name: 'Les Tilleuls', ...tags })).toBeNull();
+    expect(categorizeTags({ name: 'Les Tilleuls', ...tags })).toBeNull();
   });
 });
 

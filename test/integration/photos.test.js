@@ -32,7 +32,7 @@ beforeEach(async () => {
   author = await createContributor({ displayName: 'Demo 2' });
 });
 
-async function upload({ bytes, ...parameters } = {}, user = author) {
+async function uploadImage({ bytes, ...parameters } = {}, user = author) {
   const imageBase64 = (bytes ?? (await createTestImage())).toString('base64');
   return callFunction('uploadPhoto', { placeId, imageBase64, ...parameters }, user);
 }
@@ -53,21 +53,21 @@ async function castVotes(photoId, value) {
 }
 
 test('acceptance 10: a pending photo is published after 3 approvals from other users', async () => {
-  const { photoId } = await upload();
+  const { photoId } = await uploadImage();
   expect((await readStored(`photos/${photoId}`)).status).toBe('pending');
   await castVotes(photoId, 'approve');
   expect((await readStored(`photos/${photoId}`)).status).toBe('published');
 });
 
 test('a photo that the community rejects stops being served', async () => {
-  const { photoId, url } = await upload();
+  const { photoId, url } = await uploadImage();
   await castVotes(photoId, 'reject');
   expect(await fetchStatus(url)).toBe(404);
 });
 
 describe('uploadPhoto', () => {
   test('stores the author, the place and the size', async () => {
-    const { photoId, url } = await upload();
+    const { photoId, url } = await uploadImage();
     expect(await readStored(`photos/${photoId}`)).toMatchObject({
       placeId,
       url,
@@ -79,7 +79,7 @@ describe('uploadPhoto', () => {
   });
 
   test('leaves no location in the served image', async () => {
-    const { url } = await upload({ bytes: await createGeotaggedImage('png') });
+    const { url } = await uploadImage({ bytes: await createGeotaggedImage('png') });
     const response = await fetch(url);
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
     expect(listMetadataSegments(Buffer.from(await response.arrayBuffer()))).toEqual([]);
@@ -87,13 +87,17 @@ describe('uploadPhoto', () => {
 
   test('counts a retry with the same photoId once', async () => {
     const photoId = randomUUID();
-    expect(await upload({ photoId })).toEqual(await upload({ photoId }));
+    expect(await uploadImage({ photoId })).toEqual(await uploadImage({ photoId }));
     expect((await readStored(`dailyUsage/${author.uid}`)).photo).toHaveLength(1);
   });
 
   test("refuses the id of another user's photo", async () => {
-    const { photoId } = await upload();
-    await expectRefusal(upload({ photoId }, await createUser()), 'already-exists', 'photoIdTaken');
+    const { photoId } = await uploadImage();
+    await expectRefusal(
+      uploadImage({ photoId }, await createUser()),
+      'already-exists',
+      'photoIdTaken',
+    );
   });
 
   test.each([
@@ -108,30 +112,38 @@ describe('uploadPhoto', () => {
       'imageBase64: The file is not a JPEG or PNG image.',
     ],
   ])('refuses %s', (name, bytes, message) =>
-    expect(upload({ bytes })).rejects.toMatchObject({ code: 'invalid-argument', message }),
+    expect(uploadImage({ bytes })).rejects.toMatchObject({ code: 'invalid-argument', message }),
   );
 
   test('refuses a file over 10 MB', () =>
-    expectRefusal(upload({ bytes: Buffer.alloc(11_000_000) }), 'invalid-argument', 'tooLarge'));
+    expectRefusal(
+      uploadImage({ bytes: Buffer.alloc(11_000_000) }),
+      'invalid-argument',
+      'tooLarge',
+    ));
 
   test('refuses a signed-out caller', () =>
-    expect(upload({}, null)).rejects.toMatchObject({ code: 'unauthenticated' }));
+    expect(uploadImage({}, null)).rejects.toMatchObject({ code: 'unauthenticated' }));
 
   test('refuses an upload over the daily limit', async () => {
     const photo = Array(DAILY_LIMITS.photo).fill('key');
     const usage = { ...getCurrentUsage(undefined, Date.now()), photo };
     await getDatabase().doc(`dailyUsage/${author.uid}`).set(usage);
-    await expectRefusal(upload(), 'resource-exhausted', 'dailyLimit');
+    await expectRefusal(uploadImage(), 'resource-exhausted', 'dailyLimit');
   });
 
   test('holds a challenge entry for community review', async () => {
     const challengeId = getChallenge(Date.now()).id;
-    const { photoId } = await upload({ challengeId });
+    const { photoId } = await uploadImage({ challengeId });
     expect(await readStored(`photos/${photoId}`)).toMatchObject({ challengeId, status: 'pending' });
   });
 
   test('refuses a past challenge', () =>
-    expectRefusal(upload({ challengeId: '2020-01' }), 'failed-precondition', 'challengeClosed'));
+    expectRefusal(
+      uploadImage({ challengeId: '2020-01' }),
+      'failed-precondition',
+      'challengeClosed',
+    ));
 });
 
 describe('getPhoto', () => {
@@ -145,7 +157,7 @@ describe('getPhoto', () => {
   });
 
   test('stops serving a deleted photo at once', async () => {
-    const { photoId, url } = await upload();
+    const { photoId, url } = await uploadImage();
     await getDatabase().doc(`photos/${photoId}`).delete();
     expect(await fetchStatus(url)).toBe(404);
   });
@@ -156,7 +168,7 @@ describe('getPhoto', () => {
 });
 
 test('the schedule removes an abandoned upload and its bytes', async () => {
-  const { photoId } = await upload({ placeId: randomUUID() });
+  const { photoId } = await uploadImage({ placeId: randomUUID() });
   const { expiresAt } = await readStored(`photos/${photoId}`);
   const oneDayEarlier = new Date(expiresAt.toMillis() - 24 * 3_600_000);
   await getDatabase().doc(`photos/${photoId}`).update({ expiresAt: oneDayEarlier });

@@ -66,6 +66,12 @@ test('denies a report of an item that does not exist', () =>
 test("denies resetting one's own daily usage", () =>
   assertFails(createAs('owner', { path: 'dailyUsage/owner', data: { dayIndex: 0 } })));
 
+test("allows reading one's own daily usage", () =>
+  assertSucceeds(getAs('owner', 'dailyUsage/owner')));
+
+test("denies reading another user's daily usage", () =>
+  assertFails(getAs('other', 'dailyUsage/owner')));
+
 describe('blocks', () => {
   test('allows blocking another user', () => assertSucceeds(createAs('owner', BLOCK)));
 

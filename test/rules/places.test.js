@@ -38,10 +38,13 @@ describe('places', () => {
   });
 });
 
-describe.each(['searchIndexes', 'searchCells', 'placeAliases'])('%s', (collectionName) => {
-  const path = `${collectionName}/document`;
-  beforeEach(() => seedDocument(path, { value: 1 }));
+describe.each(['searchIndexes', 'searchCells', 'placeAliases', 'staleNameKeys'])(
+  '%s',
+  (collectionName) => {
+    const path = `${collectionName}/document`;
+    beforeEach(() => seedDocument(path, { value: 1 }));
 
-  test('denies a read', () => assertFails(getDoc(doc(getClient('user'), path))));
-  test('denies a write', () => assertFails(setDoc(doc(getClient('user'), path), { value: 2 })));
-});
+    test('denies a read', () => assertFails(getDoc(doc(getClient('user'), path))));
+    test('denies a write', () => assertFails(setDoc(doc(getClient('user'), path), { value: 2 })));
+  },
+);

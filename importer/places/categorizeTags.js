@@ -64,7 +64,7 @@ function isSight(tags) {
 }
 
 /** Returns the category of a named, public place that is worth a visit, or null. */
-export function categorize(tags) {
+export function categorizeTags(tags) {
   if (!tags.name || !isSight(tags) || !isPublic(tags)) return null;
   const rule = CATEGORY_RULES.find(
     ([, key, values, condition]) => values.includes(tags[key]) && (condition?.(tags) ?? true),
