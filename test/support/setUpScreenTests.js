@@ -18,3 +18,9 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 15;
+
+// The preset's mock records each of the scheduler's calls, which number in the millions.
+performance.now = Date.now;
