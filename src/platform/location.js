@@ -1,11 +1,22 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
 
 const POSITION_TIMEOUT_MS = 12_000;
 const LAST_KNOWN_MAX_AGE_MS = 120_000;
 // Android's settings dialog sends the app to the background, and each return reads the position.
-const POSITION_OPTIONS = { mayShowUserSettingsDialog: false };
-const WATCH_OPTIONS = { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 3 };
+// Declining it also fails a request that the GPS alone could serve.
+const COMMON_OPTIONS = { mayShowUserSettingsDialog: false };
+const POSITION_OPTIONS = {
+  ...COMMON_OPTIONS,
+  // Android's balanced accuracy rarely uses the GPS, so it finds no position without a network.
+  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+};
+const WATCH_OPTIONS = {
+  ...COMMON_OPTIONS,
+  accuracy: Location.Accuracy.BestForNavigation,
+  distanceInterval: 3,
+};
 
 const toPermission = ({ status, canAskAgain }) => ({ status, canAskAgain });
 
@@ -14,8 +25,8 @@ function toFix({ coords, timestamp }) {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
-    // iOS reports an unknown course or speed as -1.
-    heading: coords.heading >= 0 ? coords.heading : null,
+    // iOS reports an unknown course or speed as -1. Android reports both as 0.
+    heading: coords.heading >= 0 && coords.speed > 0 ? coords.heading : null,
     speedMps: coords.speed >= 0 ? coords.speed : null,
     timestamp,
   };

@@ -19,7 +19,9 @@ const getPhotoFile = (photoId) => new File(getPhotoDirectory(), `${photoId}.jpg`
 async function storeAsset({ uri }) {
   const context = ImageManipulator.manipulate(uri);
   // The rendered size accounts for the EXIF orientation, and the picker's can be zero.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  original.release();
   if (Math.max(width, height) > MAX_PHOTO_SIDE_PX) {
     context.resize(width > height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX });
   }

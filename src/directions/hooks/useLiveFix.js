@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useUserPosition } from '../../explore/hooks/useUserPosition.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { useForegroundEffect } from '../../services/useForegroundEffect.js';
 
 /**
  * Watches the device's position. `status` is that of `useUserPosition`, except that it stays `ready`
@@ -23,6 +24,10 @@ export function useLiveFix() {
     );
   }, [location, isPermitted, positionStatus, attemptCount]);
 
+  const restartWatch = () => setAttemptCount((count) => count + 1);
+  // iOS ends a watch when location is turned off, even if it is on again by the user's return.
+  useForegroundEffect(() => isInterrupted && restartWatch());
+
   function getStatus() {
     if (!isPermitted) return positionStatus;
     if (fix) return 'ready';
@@ -31,7 +36,7 @@ export function useLiveFix() {
 
   async function retry() {
     await requestPosition();
-    setAttemptCount((count) => count + 1);
+    restartWatch();
   }
 
   return { status: getStatus(), fix, isInterrupted, canAskAgain, retry };

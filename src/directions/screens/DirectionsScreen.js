@@ -2,7 +2,7 @@ import { getLocalizedName } from '@embellie/domain/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackHandler } from '../../ui/useBackHandler.js';
+import { useScreenBackHandler } from '../../navigation/useScreenBackHandler.js';
 import { LocationGate } from '../components/LocationGate.js';
 import { RouteGuidance } from '../components/RouteGuidance.js';
 import { RoutePreview } from '../components/RoutePreview.js';
@@ -12,7 +12,7 @@ export function DirectionsScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const { place } = route.params;
   const [journey, setJourney] = useState(null);
-  useBackHandler(journey !== null, () => setJourney(null));
+  useScreenBackHandler(journey !== null, () => setJourney(null));
 
   return (
     <LocationGate title={t('directions.title')} subtitle={getLocalizedName(place, i18n.language)}>
