@@ -6,6 +6,7 @@ import { toForecastKey } from '@embellie/domain/weather';
 export const TILE_DIRECTORY = 'tiles';
 export const DATA_DIRECTORY = 'data';
 export const RECEIPT_DIRECTORY = 'receipts';
+export const DANGERS_FILE_NAME = 'dangers.json';
 
 export const getTilePath = (tile) => `${TILE_DIRECTORY}/${formatTileKey(tile)}`;
 export const getDataPath = (downloadId, fileName) => `${DATA_DIRECTORY}/${downloadId}/${fileName}`;

@@ -41,12 +41,11 @@ export async function startDownloadDevice(parts = {}) {
   };
   jest.spyOn(globalThis, 'fetch').mockImplementation(server.fetch);
   const store = await restoreStore(services);
-  const storeDangers = jest.fn(async () => {});
   const createClient = (signal) => ({
     ...store.dispatch(createAreaClient(signal)),
     fetchManifest: server.fetchManifest,
     fetchForecast: async () => ({ days: [] }),
-    storeDangers,
+    fetchDangers: async (trailIds) => ({ trailIds, reports: [] }),
   });
   const stop = startDownloads({ store, services, createClient, retryDelayMs: 0 });
   const listAreas = () => selectAreas(store.getState());
@@ -62,7 +61,6 @@ export async function startDownloadDevice(parts = {}) {
     files,
     server,
     store,
-    storeDangers,
     listAreas,
     settle,
     download: (area) => settle(addAreas([area])),

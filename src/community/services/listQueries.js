@@ -1,5 +1,8 @@
 import { collection, limit, orderBy, query, Timestamp, where } from 'firebase/firestore';
 
+/** The most values that Firestore accepts in an `in` filter. */
+export const MAX_FILTER_VALUE_COUNT = 30;
+
 const whereEqual = (field, value) => where(field, '==', value);
 const PUBLISHED = whereEqual('status', 'published');
 const PENDING = whereEqual('status', 'pending');
@@ -32,6 +35,11 @@ export const LISTS = {
     listConstraints: ({ placeId }) => [whereEqual('placeId', placeId), OPEN],
     hasStoredCopy: true,
     pageSize: 100,
+  },
+  authorPhotos: {
+    collectionName: 'photos',
+    listConstraints: ({ userIds }) => [where('userId', 'in', userIds), PUBLISHED],
+    pageSize: 200,
   },
   pendingPhotos: {
     collectionName: 'photos',

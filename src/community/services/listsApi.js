@@ -1,4 +1,5 @@
 import { collection, getCountFromServer, query, where } from 'firebase/firestore';
+import { createDangerReader } from '../../offline/saved/savedDocuments.js';
 import { readDocument, readDocuments, toPlainDocument } from '../../services/readFirestore.js';
 import { api } from '../../store/api.js';
 import { buildListQuery, getListCopyKey, LISTS } from './listQueries.js';
@@ -49,6 +50,10 @@ export const { useGetListQuery, useCountPublishedQuery, useGetDocumentQuery } = 
         query: (request) => ({
           send: (services) => readList(services, request),
           copyKey: getListCopyKey(request),
+          readOffline:
+            request.listName === 'trailDangers'
+              ? createDangerReader(request.placeId, getListCopyKey(request))
+              : undefined,
         }),
         onCacheEntryAdded: streamList,
         keepUnusedDataFor: 0,

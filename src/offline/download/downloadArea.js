@@ -3,7 +3,7 @@ import pRetry from 'p-retry';
 import { estimateAreaBytes, listRequiredTiles } from '../coverage.js';
 import { getDataPath, getForecastFileName, getTilePath } from '../filePaths.js';
 import { readSummaries } from '../saved/areaFiles.js';
-import { listDataRequests, listTileRequests } from './listRequests.js';
+import { createDangerRequest, listDataRequests, listTileRequests } from './listRequests.js';
 import { openDownloadWriter } from './openDownloadWriter.js';
 
 const CONCURRENCY = 3;
@@ -79,8 +79,8 @@ export async function downloadArea(area, { client, files, signal, onProgress, re
   await runConcurrently(requests, saveRequest, signal);
   if (signal.aborted) return null;
 
-  const trailIds = await listTrailIds(files, download.id);
-  await runWithRetries(() => client.storeDangers(trailIds));
+  // Last, so that they are as recent as possible.
+  await saveRequest(createDangerRequest(client, area, await listTrailIds(files, download.id)));
   const forecastPath = trip && getDataPath(download.id, getForecastFileName(trip.destination));
   return {
     datasetVersion: manifest.datasetVersion,

@@ -2,6 +2,7 @@
 import { encodeJson } from '@embellie/domain/offline/pack';
 import { listTilePacks } from '@embellie/domain/offline/packPaths';
 import {
+  DANGERS_FILE_NAME,
   getDataPath,
   getForecastFileName,
   getPhotoFileName,
@@ -38,13 +39,18 @@ function listTripRequests(client, { photoIds, destination }, getFilePath) {
   ];
 }
 
-/** Lists the requests for everything in an area except its tiles. */
+/** Lists the requests for everything in an area except its tiles and dangers. */
 export function listDataRequests(client, { download, trip }, manifest) {
   const getFilePath = (name) => getDataPath(download.id, name);
   return [
     ...manifest.dataPackPaths.map((path) => createPackRequest(client, path, getFilePath)),
     ...(trip ? listTripRequests(client, trip, getFilePath) : []),
   ];
+}
+
+export function createDangerRequest(client, { download }, trailIds) {
+  const fetchBytes = async () => encodeJson(await client.fetchDangers(trailIds));
+  return createFileRequest(getDataPath(download.id, DANGERS_FILE_NAME), fetchBytes);
 }
 
 export function listTileRequests(client, tiles) {

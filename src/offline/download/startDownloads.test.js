@@ -10,6 +10,7 @@ import {
 } from '../../../test/support/startDownloadDevice.js';
 import { waitForState } from '../../../test/support/waitForState.js';
 import { connectivityChanged } from '../../store/connectivitySlice.js';
+import { readDataFile } from '../saved/areaFiles.js';
 import {
   addAreas,
   cancelDownload,
@@ -23,6 +24,8 @@ import { selectUsedBytes } from '../store/storageSlice.js';
 const LARGE_AREA = { ...VANNES, detailLevel: 'detailed' };
 const TILE_COUNT = listAreaTiles(VANNES).length;
 const FIRST_PACK_TILE_COUNT = 64;
+// The summaries and the dangers.
+const DATA_FILE_COUNT = 2;
 
 const isTilePack = (url) => url.pathname.endsWith('/tiles');
 const isLaterTilePack = (url) => isTilePack(url) && !url.searchParams.get('keys').startsWith('6/');
@@ -70,10 +73,12 @@ describe('a download', () => {
     expect(selectUsedBytes(device.store.getState())).toBe(saved.sizeBytes);
   });
 
-  test('stores the dangers of its trails', async () => {
+  test('saves the dangers of its trails as a file', async () => {
     const device = await startDownloadDevice();
-    await device.download(VANNES);
-    expect(device.storeDangers).toHaveBeenCalledWith(['ridge']);
+
+    const { id } = await device.download(VANNES);
+
+    expect((await readDataFile(device.files, id, 'dangers.json')).trailIds).toEqual(['ridge']);
   });
 
   test('runs three requests at a time', async () => {
@@ -130,7 +135,7 @@ describe('a download that loses its connection', () => {
     device.files.contents.delete(listPaths(device, 'data')[0]);
     await device.settle(resumeDownload(area));
     expect(listPaths(device, 'tiles')).toEqual(listTilePaths(VANNES));
-    expect(listPaths(device, 'data')).toHaveLength(1);
+    expect(listPaths(device, 'data')).toHaveLength(DATA_FILE_COUNT);
   });
 
   test('frees all its space when cancelled', async () => {
@@ -186,7 +191,7 @@ describe('overlapping areas', () => {
     await device.download(SENE);
     await device.settle(areaRemoved(id));
     expect(listPaths(device, 'tiles')).toEqual(listTilePaths(SENE));
-    expect(listPaths(device, 'data')).toHaveLength(1);
+    expect(listPaths(device, 'data')).toHaveLength(DATA_FILE_COUNT);
   });
 });
 
@@ -203,7 +208,10 @@ describe('an update', () => {
     const { saved } = await device.settle(restartDownload(area));
     const revisions = listPaths(device, 'tiles').map((path) => device.files.contents.get(path)[0]);
     expect(new Set(revisions)).toEqual(new Set([2]));
-    expect(listPaths(device, 'data')).toEqual([`data/${saved.downloadId}/summaries/-.json`]);
+    expect(listPaths(device, 'data')).toEqual([
+      `data/${saved.downloadId}/dangers.json`,
+      `data/${saved.downloadId}/summaries/-.json`,
+    ]);
   });
 
   test('does not repeat its tiles after an app kill', async () => {

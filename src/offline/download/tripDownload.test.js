@@ -19,6 +19,7 @@ describe("a trip's area", () => {
     const device = await startDownloadDevice();
     const { id } = await device.download({ ...VANNES, trip: TRIP });
     expect(listPaths(device, 'data')).toEqual([
+      `data/${id}/dangers.json`,
       `data/${id}/forecasts/47.65,-2.76.json`,
       `data/${id}/photos/cover.jpg`,
       `data/${id}/summaries/-.json`,

@@ -1,7 +1,7 @@
 import { encodeJson } from '@embellie/domain/offline/pack';
 import { createFakeFiles } from '../../../test/support/createFakeFiles.js';
 import { buildAsciiMap } from '../../../test/support/routing/asciiMap.js';
-import { createPlaceReader } from './savedDocuments.js';
+import { createDangerReader, createPlaceReader } from './savedDocuments.js';
 import { createRouteReader } from './savedRoutes.js';
 import { createPlaceSearchReader, createTownSearchReader } from './savedSearch.js';
 
@@ -16,6 +16,7 @@ const BEACH = {
 };
 const CASTLE = { ...BEACH, id: 'castle', name: 'Château de l’Hermine', category: 'castle' };
 const SEARCH = { center: CENTER, radiusKm: 10, sortBy: 'distance' };
+const STORED_COPIES = { older: { items: [], updatedAt: 10 }, newer: { items: [], updatedAt: 30 } };
 
 /** Runs a reader on saved areas, given oldest first as `{ contents, bounds?, datasetVersion? }`. */
 async function runReader(readOffline, ...areas) {
@@ -30,7 +31,8 @@ async function runReader(readOffline, ...areas) {
       );
     }
   }
-  return readOffline({ files }, { getState: () => ({ offlineAreas }) });
+  const extra = { storedCopies: { read: async (copyKey) => STORED_COPIES[copyKey] ?? null } };
+  return readOffline({ files }, { getState: () => ({ offlineAreas }), extra });
 }
 
 describe('place search', () => {
@@ -72,6 +74,32 @@ test('a place comes from the most recent area, with its age', async () => {
   expect(await runReader(createPlaceReader('a'), older, newer)).toEqual({
     name: 'New',
     storedAt: 2,
+  });
+});
+
+describe('dangers', () => {
+  const reports = [{ placeId: 'ridge' }, { placeId: 'gorge' }];
+  const contents = { 'dangers.json': { trailIds: ['ridge', 'gorge'], reports, readAt: 20 } };
+  const readDangers = (placeId, copyKey) =>
+    runReader(createDangerReader(placeId, copyKey), { contents });
+
+  test.each(['evicted', 'older'])(
+    'come from the area when the stored copy is %s',
+    async (copyKey) => {
+      expect(await readDangers('ridge', copyKey)).toEqual({
+        items: [{ placeId: 'ridge' }],
+        updatedAt: 20,
+        storedAt: 20,
+      });
+    },
+  );
+
+  test('come from a stored copy that is newer than the area', async () => {
+    expect(await readDangers('ridge', 'newer')).toEqual({ items: [], updatedAt: 30 });
+  });
+
+  test('are unknown, rather than none, for a trail outside the area', async () => {
+    expect(await readDangers('summit', 'evicted')).toBeNull();
   });
 });
 

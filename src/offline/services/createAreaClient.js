@@ -1,6 +1,6 @@
 import { getPhotoUrl } from '@embellie/domain/community/photos';
 import { decodePack } from '@embellie/domain/offline/pack';
-import { storeTrailDangers } from '../../community/services/storeTrailDangers.js';
+import { readTrailDangers } from '../../community/services/readTrailDangers.js';
 import { toRequestError } from '../../services/requestErrors.js';
 import { forecastApi } from '../../weather/services/forecastApi.js';
 import { DownloadError } from '../download/DownloadError.js';
@@ -33,33 +33,37 @@ function decodePackResponse(response) {
 }
 
 /** A thunk that returns the requests of one download. Each rejects with a DownloadError. */
-export const createAreaClient = (signal) => (dispatch, getState, extra) => {
-  const { services } = extra;
-  const { functionsUrl } = services;
+export const createAreaClient =
+  (signal) =>
+  (dispatch, getState, { services }) => {
+    const { functionsUrl } = services;
 
-  function fetchUrl(url) {
-    return fetchResource(url, { timeoutMs: TRANSFER_TIMEOUT_MS, signal }).catch((cause) => {
-      throw new DownloadError('connection', cause.message, { cause });
-    });
-  }
+    function fetchUrl(url) {
+      return fetchResource(url, { timeoutMs: TRANSFER_TIMEOUT_MS, signal }).catch((cause) => {
+        throw new DownloadError('connection', cause.message, { cause });
+      });
+    }
 
-  return {
-    fetchManifest: (area) => fetchManifest(services, area).catch(throwRequestFailure),
+    return {
+      fetchManifest: (area) => fetchManifest(services, area).catch(throwRequestFailure),
 
-    fetchPack: async (path) => decodePackResponse(await fetchUrl(`${functionsUrl}/${path}`)),
+      fetchPack: async (path) => decodePackResponse(await fetchUrl(`${functionsUrl}/${path}`)),
 
-    /** Resolves to null for a photo that has been removed. */
-    async fetchPhoto(photoId) {
-      const response = await fetchUrl(getPhotoUrl(functionsUrl, photoId));
-      return response.status === HTTP_STATUS.notFound ? null : getResponseBytes(response);
-    },
+      /** Resolves to null for a photo that has been removed. */
+      async fetchPhoto(photoId) {
+        const response = await fetchUrl(getPhotoUrl(functionsUrl, photoId));
+        return response.status === HTTP_STATUS.notFound ? null : getResponseBytes(response);
+      },
 
-    /** Resolves to null on failure: an outage of the weather service must not block a map. */
-    async fetchForecast(coordinate) {
-      const request = forecastApi.endpoints.getForecast.initiate(coordinate, FORECAST_OPTIONS);
-      return (await dispatch(request)).data ?? null;
-    },
+      /** Resolves to null on failure: an outage of the weather service must not block a map. */
+      async fetchForecast(coordinate) {
+        const request = forecastApi.endpoints.getForecast.initiate(coordinate, FORECAST_OPTIONS);
+        return (await dispatch(request)).data ?? null;
+      },
 
-    storeDangers: (trailIds) => storeTrailDangers(extra, trailIds).catch(throwRequestFailure),
+      async fetchDangers(trailIds) {
+        const reports = await readTrailDangers(services, trailIds).catch(throwRequestFailure);
+        return { trailIds, reports, readAt: services.clock.now() };
+      },
+    };
   };
-};
