@@ -1,5 +1,6 @@
 import { getChallenge } from '@embellie/domain/community/challenges';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createUser, getAdminAuth } from '../../dev/backend/users.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { seedUserDocument } from '../../dev/community/writeContent.js';
@@ -8,6 +9,7 @@ import {
   createContributor,
   createTestImage,
   readStored,
+  seedBlock,
   seedPhoto,
   seedReview,
 } from '../support/community.js';
@@ -25,6 +27,7 @@ import {
 } from '../support/communityScreens.js';
 import { pressButton, restartApp } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
+import { renderTripDetail } from '../support/tripScreens.js';
 
 let placeCount = 0;
 let author;
@@ -54,16 +57,20 @@ async function openAsContributor(placeId) {
 const createOldestDate = () => new Date(-Date.now());
 
 describe('reviews', () => {
-  test('sends a review written offline once the connection returns, after a restart', async () => {
-    const { id } = await seedPlace();
-    const { services, user } = await openAsContributor(id);
-    await setConnected(services, false);
+  async function writeReviewOffline(placeId) {
+    const session = await openAsContributor(placeId);
+    await setConnected(session.services, false);
     await pressButton('Write review');
     await pressControl('radio', '4 stars');
     await fillField('Your experience (optional)', ' Fine ramparts. ');
-
     await pressButton('Send');
     await screen.findByText('Waiting to be sent');
+    return session;
+  }
+
+  test('sends a review written offline once the connection returns, after a restart', async () => {
+    const { services, user } = await writeReviewOffline((await seedPlace()).id);
+
     await restartApp(services);
     await setConnected(services, true);
 
@@ -72,6 +79,17 @@ describe('reviews', () => {
         { rating: 4, text: 'Fine ramparts.', status: 'pending' },
       ]),
     );
+  });
+
+  test('keeps as a draft a queued review that the server refuses', async () => {
+    const { id } = await seedPlace();
+    const { services, user } = await writeReviewOffline(id);
+    await seedReview({ placeId: id, author: user, text: 'From another phone.' });
+
+    await setConnected(services, true);
+
+    await screen.findByText('Your draft');
+    expect(screen.getByText('Fine ramparts.')).toBeOnTheScreen();
   });
 
   test('edits a pending review', async () => {
@@ -146,6 +164,17 @@ describe('reporting and blocking', () => {
     await pressButton('Unblock');
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+  });
+
+  test("hides a blocked author's photo where it is a place's thumbnail", async () => {
+    const place = await seedPlace();
+    const thumbnailId = await seedPhoto({ placeId: place.id, author, status: 'published' });
+    const { services } = await renderTripDetail([[{ ...place, popularity: 50, thumbnailId }]]);
+    expect(screen.UNSAFE_queryAllByType(Image)).not.toHaveLength(0);
+
+    await seedBlock(services.firebase.auth.currentUser, author);
+
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0));
   });
 });
 

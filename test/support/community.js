@@ -1,3 +1,4 @@
+import { buildBlock } from '@embellie/domain/community/moderation';
 import sharp from 'sharp';
 import { createUser, fetchIdToken } from '../../dev/backend/users.js';
 import {
@@ -37,6 +38,11 @@ export async function createContributor({ displayName = 'Demo 1', isModerator = 
 /** Takes `placeId`, `author` and any field of a photo, which is pending by default. */
 export async function seedPhoto(fields, database) {
   return seedImage({ image: await processImage(await createTestImage()), ...fields }, database);
+}
+
+export function seedBlock({ uid }, blockedUser) {
+  const { path, data } = buildBlock({ uid, blockedUserId: blockedUser.uid, createdAt: new Date() });
+  return getDatabase().doc(path).set(data);
 }
 
 /** Submits a place with one photo, and returns its id without waiting for the check. */

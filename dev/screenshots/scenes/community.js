@@ -43,6 +43,21 @@ export const scenes = {
     await capture('blocked-users');
   },
 
+  async refusedReview(preview) {
+    const { t, capture, pressButton, fillField } = preview;
+    const user = await signInContributor(preview);
+    await openDemoPlace(preview, 'Basilique de la Visitation');
+    await pressButton(t('reviews.write'));
+    await preview.findByRole('radio', t('reviews.starCount', { count: 4 })).click();
+    await fillField(t('reviews.text'), 'Demo 1');
+    await preview.setOffline();
+    await pressButton(t('community.send'));
+    await getDatabase().doc(`users/${user.uid}`).update({ banned: true });
+    await preview.setOffline(false);
+    await preview.scrollToText(t('reviews.draft.title'));
+    await capture('refused-review');
+  },
+
   async addPhoto(preview) {
     const { t, capture, pressButton } = preview;
     await signInContributor(preview);

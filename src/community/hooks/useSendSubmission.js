@@ -13,6 +13,9 @@ import {
 import { draftCleared } from '../store/submissionDraftSlice.js';
 import { usePhotoUpload } from './usePhotoUpload.js';
 
+// A write can arrive after its timeout. A draft that has changed since must not count as sent.
+const IDENTITY_FIELDS = ['name', 'category', 'lat', 'lon', 'description'];
+
 /**
  * Sends the values of Submit Place, as a new submission or as an edit of `submission`: the
  * duplicate check, then the photos, then the document. `sendSubmission` resolves to its success.
@@ -29,7 +32,8 @@ export function useSendSubmission(uid, submission) {
     const content = { values, photoIds: photos.map(({ id }) => id), segments, language };
     if (submission) return { type: 'update', ...buildSubmissionEdit(submission, content) };
     const createdAt = QUEUED_SERVER_TIMESTAMP;
-    return { type: 'create', ...buildSubmission({ uid, placeId, createdAt, ...content }) };
+    const creation = buildSubmission({ uid, placeId, createdAt, ...content });
+    return { type: 'create', ...creation, identityFields: IDENTITY_FIELDS };
   }
 
   async function sendSubmission(values) {

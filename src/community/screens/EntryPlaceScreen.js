@@ -1,23 +1,18 @@
-import {
-  MAX_QUERY_LENGTH,
-  MIN_QUERY_LENGTH,
-  SEARCH_RADII_KM,
-} from '@embellie/domain/search/limits';
+import { MAX_QUERY_LENGTH, SEARCH_RADII_KM } from '@embellie/domain/search/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceSearch } from '../../explore/hooks/usePlaceSearch.js';
 import { useSearchOrigin } from '../../explore/hooks/useSearchOrigin.js';
+import { useSearchQuery } from '../../explore/hooks/useSearchQuery.js';
 import { PlaceRow } from '../../places/components/PlaceRow.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { Screen } from '../../ui/Screen.js';
 import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { SearchField } from '../../ui/SearchField.js';
-import { useDebouncedValue } from '../../ui/useDebouncedValue.js';
 import { LiveList } from '../components/LiveList.js';
 
 // Without an origin, the search beyond the radius still finds any place by its name.
 const CENTER_OF_FRANCE = { lat: 46.6, lon: 2.4 };
-const SEARCH_DELAY_MS = 250;
 const RESULT_COUNT = 20;
 
 /** Asks where the photo of a challenge entry was taken. Route params: `challengeId`. */
@@ -25,14 +20,14 @@ export function EntryPlaceScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const { origin } = useSearchOrigin();
   const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
+  const query = useSearchQuery(text);
   const results = usePlaceSearch({
     center: origin?.center ?? CENTER_OF_FRANCE,
     radiusKm: SEARCH_RADII_KM.at(-1),
     sortBy: 'distance',
     language: i18n.language,
     limit: RESULT_COUNT,
-    ...(query.length >= MIN_QUERY_LENGTH && { query }),
+    ...(query && { query }),
   });
   const items = [...results.places, ...(results.firstPage?.outOfRadiusPlaces ?? [])];
   const choosePlace = ({ id }) => navigation.replace('AddPhoto', { ...route.params, placeId: id });

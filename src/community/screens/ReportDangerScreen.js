@@ -2,6 +2,7 @@ import {
   DANGER_LIFETIME_MS,
   DANGER_TYPES,
   dangerReportSchema,
+  MAX_DANGER_NOTE_LENGTH,
 } from '@embellie/domain/community/dangers';
 import { submissionSchema } from '@embellie/domain/community/submissions';
 import { millisecondsInHour } from 'date-fns/constants';
@@ -65,6 +66,7 @@ export function ReportDangerScreen({ route }) {
           label={t('dangers.note')}
           placeholder={t('dangers.notePlaceholder')}
           hint={t('dangers.lifetime', { hourCount: DANGER_LIFETIME_MS / millisecondsInHour })}
+          maxLength={MAX_DANGER_NOTE_LENGTH}
           multiline
         />
         <IconText icon="phone-alert-outline">{t('dangers.emergency')}</IconText>

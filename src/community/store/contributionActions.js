@@ -28,11 +28,15 @@ export const acceptRules = () => (dispatch, getState) => {
 export const addReview = (placeId, values) => (dispatch, getState) => {
   const account = selectAccount(getState());
   const write = buildReview({ account, placeId, ...values, createdAt });
-  dispatch(enqueueWrite('create', { ...write, identityFields: ['rating', 'text'] }));
+  const reviewDraft = { placeId, ...values };
+  dispatch(enqueueWrite('create', { ...write, identityFields: ['rating', 'text'], reviewDraft }));
 };
 
 export const editReview = (review, values) =>
-  enqueueWrite('update', buildReviewEdit(review, values));
+  enqueueWrite('update', {
+    ...buildReviewEdit(review, values),
+    reviewDraft: { placeId: review.placeId, ...values },
+  });
 
 export const addDangerReport =
   (placeId, values) =>

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { EmptyState } from '../../../ui/EmptyState.js';
 import { useOpenContributionForm } from '../../hooks/useContributorAction.js';
 import { useOwnList } from '../../hooks/useOwnList.js';
+import { selectRefusedReviews } from '../../store/refusedReviewsSlice.js';
 import { LiveList } from '../LiveList.js';
 import { OwnDangerCard } from './OwnDangerCard.js';
 import { OwnPhotoCard } from './OwnPhotoCard.js';
 import { OwnReviewCard } from './OwnReviewCard.js';
 import { OwnSubmissionCard } from './OwnSubmissionCard.js';
+import { RefusedReviewCard } from './RefusedReviewCard.js';
 
 const KINDS = {
   ownSubmissions: {
@@ -24,6 +27,8 @@ export function OwnItemList({ listName }) {
   const { t } = useTranslation();
   const list = useOwnList(listName);
   const openSubmitPlace = useOpenContributionForm('SubmitPlace');
+  const refusedReviews = useSelector(selectRefusedReviews);
+  const drafts = listName === 'ownReviews' ? Object.values(refusedReviews) : [];
   // The photos of a submission follow its state, and are shown with it.
   const items = list.items.filter(({ source }) => source !== 'submission');
 
@@ -31,14 +36,19 @@ export function OwnItemList({ listName }) {
     <LiveList
       list={{ ...list, items }}
       renderItem={KINDS[listName].renderItem}
+      header={drafts.map((draft) => (
+        <RefusedReviewCard key={draft.placeId} draft={draft} />
+      ))}
       empty={
-        <EmptyState
-          icon={KINDS[listName].icon}
-          title={t(`contributions.${listName}.emptyTitle`)}
-          message={t(`contributions.${listName}.emptyMessage`)}
-          actionLabel={t('submissions.title')}
-          onAction={listName === 'ownSubmissions' && openSubmitPlace}
-        />
+        drafts.length === 0 && (
+          <EmptyState
+            icon={KINDS[listName].icon}
+            title={t(`contributions.${listName}.emptyTitle`)}
+            message={t(`contributions.${listName}.emptyMessage`)}
+            actionLabel={t('submissions.title')}
+            onAction={listName === 'ownSubmissions' && openSubmitPlace}
+          />
+        )
       }
     />
   );

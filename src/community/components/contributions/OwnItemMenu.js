@@ -8,8 +8,11 @@ import { colors } from '../../../ui/theme.js';
 import { deleteContribution } from '../../store/contributionActions.js';
 import { cardStyles } from '../cardStyles.js';
 
-/** Deletes an own `item` after a question, and edits it if there is an `onEdit`. */
-export function OwnItemMenu({ targetType, item, onEdit }) {
+/**
+ * Deletes an own `item` after a question, and edits it if there is an `onEdit`. `onDelete` replaces
+ * the deletion on the server.
+ */
+export function OwnItemMenu({ targetType, item, onEdit, onDelete }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [openPanel, setOpenPanel] = useState(null);
@@ -22,7 +25,8 @@ export function OwnItemMenu({ targetType, item, onEdit }) {
 
   function deleteItem() {
     closePanel();
-    dispatch(deleteContribution(targetType, item.id));
+    if (onDelete) onDelete();
+    else dispatch(deleteContribution(targetType, item.id));
   }
 
   return (

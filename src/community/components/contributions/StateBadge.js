@@ -5,6 +5,7 @@ import { Badge } from '../../../ui/Badge.js';
 
 const STATE_STYLES = {
   unsent: { tone: 'neutral', icon: 'cloud-upload-outline' },
+  refused: { tone: 'warning', icon: 'cloud-alert-outline' },
   checking: { tone: 'info', icon: 'progress-clock' },
   pending: { tone: 'info', icon: 'account-group-outline' },
   inModeration: { tone: 'warning', icon: 'shield-search' },

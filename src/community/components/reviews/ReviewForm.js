@@ -1,7 +1,7 @@
 import { MAX_REVIEW_LENGTH, reviewSchema } from '@embellie/domain/community/reviews';
 import { Formik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useIsOnline } from '../../../store/useIsOnline.js';
 import { FormTextField } from '../../../ui/FormTextField.js';
 import { Text } from '../../../ui/Text.js';
@@ -9,20 +9,22 @@ import { useToast } from '../../../ui/ToastProvider.js';
 import { createValidator } from '../../createValidator.js';
 import { usePlaceName } from '../../hooks/usePlaceName.js';
 import { addReview, editReview } from '../../store/contributionActions.js';
+import { selectRefusedReviews } from '../../store/refusedReviewsSlice.js';
 import { ApprovalNotice } from '../ApprovalNotice.js';
 import { FormScreen } from '../FormScreen.js';
 import { RatingField } from './RatingField.js';
 
 const validateReview = createValidator(reviewSchema);
 
-/** Writes the user's review of a place, or edits their pending `review`. */
+/** Writes the user's review of a place, or edits their pending `review`. A refused one resumes. */
 export function ReviewForm({ placeId, review }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const placeName = usePlaceName(placeId);
-  const initialValues = { rating: review?.rating ?? 0, text: review?.text ?? '' };
+  const draft = useSelector(selectRefusedReviews)[placeId];
+  const { rating, text } = draft ?? review ?? { rating: 0, text: '' };
 
   async function saveReview(values) {
     dispatch(review ? editReview(review, values) : addReview(placeId, values));
@@ -31,7 +33,7 @@ export function ReviewForm({ placeId, review }) {
   }
 
   return (
-    <Formik initialValues={initialValues} validate={validateReview} onSubmit={saveReview}>
+    <Formik initialValues={{ rating, text }} validate={validateReview} onSubmit={saveReview}>
       {({ values }) => (
         <FormScreen
           title={review ? t('reviews.edit') : t('reviews.write')}
