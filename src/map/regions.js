@@ -52,13 +52,17 @@ export function computeFitBounds(coordinates) {
   return computeBounds([...listBoundsCorners(bounds), ...listBoundsCorners(minBounds)]);
 }
 
+export function computeMetresPerPoint(lat, zoom) {
+  const parallelLengthM = 360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / (TILE_POINT_SIZE * 2 ** zoom);
+}
+
 /** Returns a camera for a map `height` points high. Apple Maps reads `altitude`, not `zoom`. */
 export function toCamera({ center, zoom, ...orientation }, height) {
   const camera = { center: toLatLng(center), ...orientation };
   if (zoom === undefined) return camera;
 
-  const parallelLengthM = 360 * METRES_PER_DEGREE * Math.cos(center.lat * RADIANS_PER_DEGREE);
-  const visibleHeightM = (height * parallelLengthM) / (TILE_POINT_SIZE * 2 ** zoom);
+  const visibleHeightM = height * computeMetresPerPoint(center.lat, zoom);
   const halfAngle = (APPLE_CAMERA_FIELD_OF_VIEW_DEGREES / 2) * RADIANS_PER_DEGREE;
   return { ...camera, zoom, altitude: visibleHeightM / 2 / Math.tan(halfAngle) };
 }

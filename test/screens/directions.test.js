@@ -1,5 +1,6 @@
 import { offsetCoordinate } from '@embellie/domain/guidance/compass';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { listTravelFixes } from '../../dev/standIns/listTravelFixes.js';
 import { callFunction } from '../../src/services/callFunction.js';
@@ -111,6 +112,23 @@ describe('the preview', () => {
 
     expect(await screen.findByText('Approximate position')).toBeOnTheScreen();
   });
+
+  test('watches the position again after a visit to Settings', async () => {
+    const services = await openPlace(castle.id);
+    jest.spyOn(services.location, 'watchPosition').mockImplementationOnce((_, onError) => {
+      onError(new Error('Location services are off'));
+      return () => {};
+    });
+    AppState.addEventListener.mockClear();
+    await pressButton('Directions');
+    await screen.findByRole('button', { name: 'Open Settings' });
+
+    await act(async () => {
+      for (const [, onChange] of AppState.addEventListener.mock.calls) onChange('active');
+    });
+
+    expect(await screen.findByRole('button', { name: /^Drive/ })).toBeOnTheScreen();
+  });
 });
 
 describe('guidance', () => {
@@ -166,6 +184,14 @@ describe('guidance', () => {
 
     await pressButton('Recenter');
     expect(getHeading()).toBeCloseTo(180, 0);
+  });
+
+  test('keeps north up on request', async () => {
+    const services = await startDrive();
+
+    await pressButton('Keep north up');
+
+    expect(services.map.cameraCommands.at(-1).camera.heading).toBe(0);
   });
 
   test('gives a compass bearing offline, then a route on reconnection', async () => {

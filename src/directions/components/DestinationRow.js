@@ -4,11 +4,11 @@ import { PlaceCover } from '../../places/components/PlaceCover.js';
 import { layout } from '../../ui/layout.js';
 import { radii } from '../../ui/theme.js';
 
-/** The cover of `place`, then `children` as lines of text, then an optional `action`. */
+/** The cover of an optional `place`, then `children` as lines of text, then an optional `action`. */
 export function DestinationRow({ place, action, children }) {
   return (
     <View style={layout.row}>
-      <PlaceCover place={place} style={styles.cover} />
+      {place && <PlaceCover place={place} style={styles.cover} />}
       <View style={layout.fill}>{children}</View>
       {action}
     </View>

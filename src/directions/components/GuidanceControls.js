@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../ui/Button.js';
 import { IconButton } from '../../ui/IconButton.js';
-import { radii, shadows, spacing } from '../../ui/theme.js';
+import { colors, spacing, TOUCH_TARGET } from '../../ui/theme.js';
 import { selectIsMuted, voiceToggled } from '../guidanceSlice.js';
 import { PANEL_OVERLAP } from './BottomPanel.js';
 
-/** Mute, overview and, once the `camera` has stopped following, Recenter. */
+export const CONTROLS_HEIGHT = 3 * (TOUCH_TARGET + spacing.sm);
+
+/** Mute, overview, and the orientation or, once the `camera` has stopped following, Recenter. */
 export function GuidanceControls({ camera }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -28,10 +29,20 @@ export function GuidanceControls({ camera }) {
         accessibilityLabel={t('directions.overview')}
         onPress={() => camera.showOverview()}
       />
-      {!camera.isFollowing && (
-        <Button
+      {camera.isFollowing ? (
+        <IconButton
+          variant="floating"
+          icon={camera.isNorthUp ? 'alpha-n-circle-outline' : 'compass-outline'}
+          accessibilityLabel={
+            camera.isNorthUp ? t('directions.headingUp') : t('directions.northUp')
+          }
+          onPress={() => camera.toggleOrientation()}
+        />
+      ) : (
+        <IconButton
+          variant="floating"
           icon="crosshairs-gps"
-          label={t('directions.recenter')}
+          accessibilityLabel={t('directions.recenter')}
           onPress={() => camera.recenter()}
           style={styles.recenter}
         />
@@ -45,9 +56,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.page,
     bottom: PANEL_OVERLAP + spacing.gap,
-    alignItems: 'flex-end',
-    gap: spacing.gap,
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  recenter: { borderRadius: radii.round, ...shadows.floating },
+  recenter: { backgroundColor: colors.primary },
 });

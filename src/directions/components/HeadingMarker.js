@@ -5,15 +5,26 @@ import { MapMarker } from '../../map/MapMarker.js';
 import { Icon } from '../../ui/Icon.js';
 import { colors, radii, shadows, spacing } from '../../ui/theme.js';
 
-/** The user on a heading-up map. The map turns, so the arrow always points up. */
-export function HeadingMarker({ coordinate }) {
+// Each step redraws the marker, which is a bitmap on Android.
+const ROTATION_STEP_DEGREES = 15;
+
+/** The user, as an arrow turned by `rotation` degrees clockwise from the top of the screen. */
+export function HeadingMarker({ coordinate, rotation }) {
   const { t } = useTranslation();
+  const rotate = `${Math.round(rotation / ROTATION_STEP_DEGREES) * ROTATION_STEP_DEGREES}deg`;
 
   return (
-    <MapMarker coordinate={coordinate} zIndex={5} accessibilityLabel={t('map.userPosition')}>
+    <MapMarker
+      coordinate={coordinate}
+      appearanceKey={rotate}
+      zIndex={5}
+      accessibilityLabel={t('map.userPosition')}
+    >
       <View style={styles.halo}>
         <View style={styles.disc}>
-          <Icon name="navigation" size={26} color={colors.primary} />
+          <View style={{ transform: [{ rotate }] }}>
+            <Icon name="navigation" size={26} color={colors.primary} />
+          </View>
         </View>
       </View>
     </MapMarker>

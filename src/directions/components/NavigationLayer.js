@@ -1,4 +1,3 @@
-import { LabelMarker } from '../../map/LabelMarker.js';
 import { MapLine } from '../../map/MapLine.js';
 import { DestinationMarker } from './DestinationMarker.js';
 import { GUIDANCE_LINE_WIDTH, RouteLine } from './RouteLine.js';
@@ -6,21 +5,11 @@ import { TravelledLine } from './TravelledLine.js';
 
 /** The map's content during a navigation `session`. A dotted line stands for a missing route. */
 export function NavigationLayer({ session: { route, progress, fix, error }, destination }) {
-  const nextStep = route?.steps[progress.manoeuvre.stepIndex];
-  const hasStreetLabel = Boolean(nextStep?.streetName) && nextStep.type !== 'arrive';
-
   return (
     <>
       {route && <RouteLine route={route} width={GUIDANCE_LINE_WIDTH} />}
       {route && <TravelledLine line={route.line} alongM={progress.match.alongM} />}
       {error && <MapLine isDashed coordinates={[fix, destination]} width={5} />}
-      {hasStreetLabel && !progress.isOffRoute && (
-        <LabelMarker
-          aria-hidden
-          coordinate={route.line.points[nextStep.exitPointIndex ?? nextStep.pointIndex]}
-          text={nextStep.streetName}
-        />
-      )}
       <DestinationMarker place={destination} />
     </>
   );

@@ -1,5 +1,5 @@
 import { decodeRouteGeometry } from '@embellie/domain/routing/geometry';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,21 +21,36 @@ const LINE_WIDTH = 5;
 /** The whole `route` or, after an `error`, a dotted line to the destination. */
 export function PreviewMap({ origin, destination, route, error, onBack }) {
   const { t } = useTranslation();
+  const cameraRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const [height, setHeight] = useState(0);
   const top = useSafeAreaInsets().top + spacing.gap;
   const coordinates = useMemo(
     () => [origin, ...(route ? decodeRouteGeometry(route.polyline) : []), destination],
     [origin, destination, route],
   );
   const padding = {
-    top: top + TOUCH_TARGET * 2,
+    top: top + TOUCH_TARGET,
     bottom: PANEL_OVERLAP + spacing.xs,
-    left: spacing.page,
-    right: spacing.page,
+    left: TOUCH_TARGET,
+    right: TOUCH_TARGET,
   };
 
+  // The panel below grows with its notices, which would hide an end of the route.
+  const fitRoute = useEffectEvent(() => isReady && cameraRef.current.fitCoordinates(coordinates));
+  useEffect(() => {
+    fitRoute();
+  }, [height]);
+
   return (
-    <View style={layout.fill}>
-      <AppMap fitCoordinates={coordinates} padding={padding} attributionSide="left">
+    <View style={layout.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <AppMap
+        ref={cameraRef}
+        onReady={() => setIsReady(true)}
+        fitCoordinates={coordinates}
+        padding={padding}
+        attributionSide="left"
+      >
         {route && <RouteLine route={route} width={LINE_WIDTH} />}
         {error && <MapLine isDashed coordinates={coordinates} width={LINE_WIDTH} />}
         <UserMarker coordinate={origin} />

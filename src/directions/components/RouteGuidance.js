@@ -17,6 +17,7 @@ import { NavigationBar } from './NavigationBar.js';
 import { NavigationInstruction } from './NavigationInstruction.js';
 import { NavigationLayer } from './NavigationLayer.js';
 import { SignalNotice } from './SignalNotice.js';
+import { StreetLabel } from './StreetLabel.js';
 
 const ZOOMS = { walking: 17, street: 16, fastRoad: 15 };
 const FAST_ROAD_SPEED_MPS = 22;
@@ -73,6 +74,7 @@ export function RouteGuidance({ journey, liveFix, onEnd }) {
         zoom={chooseZoom(session)}
         overviewCoordinates={route ? route.line.points : destinationCoordinates}
         banner={banner}
+        renderLabel={(view) => <StreetLabel session={session} view={view} />}
       >
         <NavigationLayer session={session} destination={destination} />
       </GuidanceMap>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DangerMarkers } from '../../community/components/dangers/DangerMarkers.js';
 import { toProfileMarkers } from '../../community/dangerStyles.js';
 import { useTrailDangers } from '../../community/hooks/useTrailDangers.js';
+import { MapLine } from '../../map/MapLine.js';
 import { ElevationProfile } from '../../trails/components/ElevationProfile.js';
 import { TrackLayer } from '../../trails/components/TrackLayer.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
@@ -68,6 +69,7 @@ export function TrailGuidance({ place, segments, profile, isLoop, liveFix, onEnd
         banner={banner}
       >
         <TrackLayer segments={segments} isLoop={isLoop} lineWidth={GUIDANCE_LINE_WIDTH} />
+        {nearestPoint && <MapLine isDashed coordinates={[fix, nearestPoint]} width={5} />}
         <DangerMarkers dangers={dangers} />
       </GuidanceMap>
       <GuidanceBar

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card.js';
 import { IconText } from '../../ui/IconText.js';
@@ -20,13 +20,13 @@ export function TravelModeTile({ travelMode, result: { route, error }, isSelecte
   const { t } = useTranslation();
   const { formatLength, formatTravelTime } = useTravelFormatters();
   const label = t(`directions.modes.${travelMode}`);
-  const figures = route
+  const [summary, distance] = route
     ? [formatTravelTime(route.durationS), formatLength(route.distanceM)]
     : [t(getStatusKey(error))];
 
   return (
     <Card
-      accessibilityLabel={[label, ...figures].join(', ')}
+      accessibilityLabel={[label, summary, distance].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onPress={() => onPress(travelMode)}
       style={styles.tile}
@@ -39,13 +39,13 @@ export function TravelModeTile({ travelMode, result: { route, error }, isSelecte
         {label}
       </IconText>
       {route ? (
-        <Text variant="section">
-          {formatTravelTime(route.durationS)}{' '}
-          <Text variant="secondary">{`· ${formatLength(route.distanceM)}`}</Text>
-        </Text>
+        <View style={styles.figures}>
+          <Text variant="section">{summary}</Text>
+          <Text variant="secondary">{distance}</Text>
+        </View>
       ) : (
         <Text color={colors.muted} style={styles.status}>
-          {t(getStatusKey(error))}
+          {summary}
         </Text>
       )}
     </Card>
@@ -54,5 +54,11 @@ export function TravelModeTile({ travelMode, result: { route, error }, isSelecte
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xs, padding: spacing.gap, borderRadius: radii.row },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   status: { lineHeight: 24 },
 });

@@ -1,24 +1,40 @@
 import { offsetCoordinate } from '@embellie/domain/guidance/compass';
 import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectIsOutdoorMap } from '../../map/mapSlice.js';
+import { computeMetresPerPoint } from '../../map/regions.js';
+import { selectIsConnectionUsable } from '../../store/connectivitySlice.js';
 
-// The camera aims ahead of the user, by this distance at this zoom and twice as far per zoom below.
-const LOOK_AHEAD = { distanceM: 190, zoom: 16 };
 const FOLLOW_DURATION_MS = 600;
 
-/** Keeps a heading-up camera on `pose` until a pan or an overview. Spread `mapProps` on AppMap. */
-export function useFollowingCamera({ pose, zoom, overviewCoordinates }) {
+/** The labels of our own tiles are part of the image, so a rotation would turn them over. */
+function useOrientation(isOutdoor) {
+  const hasOwnTiles = useSelector(
+    (state) => isOutdoor || selectIsOutdoorMap(state) || !selectIsConnectionUsable(state),
+  );
+  return useState(hasOwnTiles);
+}
+
+/**
+ * Keeps the camera on `pose` until a pan or an overview. Spread `mapProps` on AppMap.
+ *
+ * @param lookAhead how far ahead of the user a heading-up camera aims, in points.
+ */
+export function useFollowingCamera({ pose, zoom, lookAhead, overviewCoordinates, isOutdoor }) {
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
-  const { heading } = pose;
+  const [isNorthUp, setIsNorthUp] = useOrientation(isOutdoor);
   const { lat, lon } = pose.coordinate;
+  const heading = isNorthUp ? 0 : pose.heading;
+  const userOffset = isNorthUp ? 0 : lookAhead;
+  const metresPerPoint = computeMetresPerPoint(lat, zoom);
 
   useEffect(() => {
     if (!isReady || !isFollowing) return;
-    const lookAheadM = LOOK_AHEAD.distanceM * 2 ** (LOOK_AHEAD.zoom - zoom);
-    const center = offsetCoordinate({ lat, lon }, heading, lookAheadM);
+    const center = offsetCoordinate({ lat, lon }, heading, userOffset * metresPerPoint);
     cameraRef.current.moveCamera({ center, zoom, heading }, { durationMs: FOLLOW_DURATION_MS });
-  }, [isReady, isFollowing, lat, lon, heading, zoom]);
+  }, [isReady, isFollowing, lat, lon, heading, zoom, userOffset, metresPerPoint]);
 
   function showOverview() {
     setIsFollowing(false);
@@ -27,7 +43,13 @@ export function useFollowingCamera({ pose, zoom, overviewCoordinates }) {
 
   return {
     isFollowing,
+    isNorthUp,
+    heading,
+    metresPerPoint,
+    /** How far below the map's centre the user is, in points. */
+    userOffset,
     recenter: () => setIsFollowing(true),
+    toggleOrientation: () => setIsNorthUp(!isNorthUp),
     showOverview,
     mapProps: {
       ref: cameraRef,
