@@ -5,6 +5,7 @@ import { getDatabase } from '../../../functions/shared/firestore.js';
 import { callFunction } from '../../backend/functionsClient.js';
 import { listTravelFixes } from '../../standIns/listTravelFixes.js';
 import { findDemoPlace } from '../findDemoPlace.js';
+import { hideSimulator } from '../hideSimulator.js';
 import { seedTrip, DESTINATIONS } from '../seedTrip.js';
 
 const ANNECY = { lat: 45.8992, lon: 6.1294 };
@@ -13,10 +14,10 @@ const WATERFALL = "Cascade d'Angon";
 const TRAIL = 'Tour du mont Veyrier';
 const STEP_M = 10;
 
-async function openPlace({ open, page }, name, options) {
+async function openPlace(preview, name, options) {
   const place = await findDemoPlace(name);
-  await open({ link: `embellie://place/${place.id}`, ...options });
-  await page.addStyleTag({ content: '#travel-simulator { visibility: hidden }' });
+  await preview.open({ link: `embellie://place/${place.id}`, ...options });
+  await hideSimulator(preview);
   return place;
 }
 

@@ -1,3 +1,4 @@
+import { hideSimulator } from '../hideSimulator.js';
 import { DESTINATIONS, seedTrip } from '../seedTrip.js';
 
 const MEGABYTE = 1e6;
@@ -76,6 +77,7 @@ export const scenes = {
     await capture('place');
     await pressButton(t('directions.title'));
     await pressButton(t('directions.start'));
+    await hideSimulator(preview);
     await capture('guidance');
     await preview.setOffline(false);
     await preview.open();

@@ -39,13 +39,14 @@ export const scenes = {
     await pressText(t('submissions.title'));
     await pressButton(t('categories.trail'));
     await chooseFiles(preview, t('submissions.track.import'), [Buffer.from('Not a track')]);
+    await preview.scrollToText(t('submissions.track.label'));
     await capture('invalid-file');
     const start = { lat: 45.85, lon: 6.12 };
     const segments = [createNorthwardSegment([900, 1000, 1150], { stepM: 1000, start })];
     const gpx = Buffer.from(writeGpx({ name: 'Demo trail', segments }));
     await chooseFiles(preview, t('submissions.track.import'), [gpx]);
     await preview.waitForText(t('submissions.track.remove'));
-    await preview.scrollToText(t('submissions.category'));
+    await preview.scrollToText(t('submissions.track.label'));
     await preview.setOffline();
     await capture('track-offline');
   },

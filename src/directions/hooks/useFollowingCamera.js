@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectIsOutdoorMap } from '../../map/mapSlice.js';
 import { computeMetresPerPoint } from '../../map/regions.js';
+import { useOfflineCoverage } from '../../offline/hooks/useOfflineCoverage.js';
 import { selectIsConnectionUsable } from '../../store/connectivitySlice.js';
 
 const FOLLOW_DURATION_MS = 600;
@@ -15,12 +16,25 @@ function useOrientation(isOutdoor) {
   return useState(hasOwnTiles);
 }
 
+/** Saved tiles blur when they are enlarged by more than one zoom. */
+function useLegibleZoom({ lat, lon }, zoom) {
+  const { maxZoom } = useOfflineCoverage({ bounds: [lon, lat, lon, lat], zoom });
+  return maxZoom === null ? zoom : Math.min(zoom, maxZoom + 1);
+}
+
 /**
  * Keeps the camera on `pose` until a pan or an overview. Spread `mapProps` on AppMap.
  *
  * @param lookAhead how far ahead of the user a heading-up camera aims, in points.
  */
-export function useFollowingCamera({ pose, zoom, lookAhead, overviewCoordinates, isOutdoor }) {
+export function useFollowingCamera({
+  pose,
+  lookAhead,
+  overviewCoordinates,
+  isOutdoor,
+  ...options
+}) {
+  const zoom = useLegibleZoom(pose.coordinate, options.zoom);
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);

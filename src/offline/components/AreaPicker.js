@@ -19,7 +19,7 @@ import { SelectionOverlay } from './SelectionOverlay.js';
 const MAP_HEIGHT = 248;
 
 /** The card where an area is chosen. Takes the results of `useAreaSelection` and `useAreaEstimate`. */
-export function AreaPicker({ selection, estimate }) {
+export function AreaPicker({ selection, estimate, onDownload }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const dispatch = useDispatch();
@@ -33,6 +33,7 @@ export function AreaPicker({ selection, estimate }) {
       ? t('offline.areaName', { name: getLocalizedName(manifest.landmark, language) })
       : t('offline.unnamedArea');
     dispatch(addAreas([{ name, ...area, manifest }]));
+    onDownload();
   }
 
   return (
@@ -57,16 +58,17 @@ export function AreaPicker({ selection, estimate }) {
         ))}
       </AppMap>
       <View style={styles.controls}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.summary]}>
           <EstimateText selection={selection} estimate={estimate} />
           {error ? (
-            <Button variant="secondary" label={t('common.retry')} onPress={estimate.refetch} />
+            <Button label={t('common.retry')} onPress={estimate.refetch} style={layout.grow} />
           ) : (
             <Button
               icon="download"
               label={t('offline.download')}
               isDisabled={!manifest || Boolean(exceededLimit) || isListed}
               onPress={startDownload}
+              style={layout.grow}
             />
           )}
         </View>
@@ -83,5 +85,6 @@ export function AreaPicker({ selection, estimate }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.map },
   map: { height: MAP_HEIGHT },
+  summary: { flexWrap: 'wrap' },
   controls: { gap: spacing.gap, padding: spacing.card, paddingBottom: spacing.gap },
 });

@@ -2,7 +2,6 @@ import { measureBoundsKm } from '@embellie/domain/offline/area';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
-import { layout } from '../../ui/layout.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
 
@@ -34,7 +33,7 @@ export function EstimateText({ selection, estimate }) {
   const size = format.formatBytes(estimate.addedBytes ?? 0);
 
   return (
-    <View aria-live="polite" style={layout.fill}>
+    <View aria-live="polite" style={styles.text}>
       <Text variant="card" color={problemName ? colors.warning : colors.text}>
         {problemName
           ? t(`offline.estimate.problems.${problemName}.title`)
@@ -50,5 +49,7 @@ export function EstimateText({ selection, estimate }) {
 }
 
 const styles = StyleSheet.create({
+  // Takes the spare width of its row, and sends a button that leaves it less to the next row.
+  text: { flexGrow: 100, flexBasis: 150 },
   hint: { fontSize: 12, lineHeight: 16 },
 });

@@ -21,6 +21,9 @@ export function OfflineMapsScreen({ navigation }) {
   const selection = useAreaSelection();
   const estimate = useAreaEstimate(selection.area);
   const scrollRef = useRef(null);
+  const listTopRef = useRef(0);
+  // On a small screen, the progress of a new download would be out of view.
+  const showList = () => scrollRef.current.scrollTo({ y: listTopRef.current });
 
   function showArea(area) {
     selection.showArea(area);
@@ -34,12 +37,15 @@ export function OfflineMapsScreen({ navigation }) {
       header={<ScreenHeader title={t('offline.title')} onBack={navigation.goBack} />}
     >
       <SelectionShortcuts selection={selection} />
-      <AreaPicker selection={selection} estimate={estimate} />
+      <AreaPicker selection={selection} estimate={estimate} onDownload={showList} />
       <StorageCard
         addedBytes={estimate.isListed ? 0 : estimate.addedBytes}
         isOverLimit={Boolean(estimate.exceededLimit)}
       />
-      <View style={styles.list}>
+      <View
+        style={styles.list}
+        onLayout={({ nativeEvent }) => (listTopRef.current = nativeEvent.layout.y)}
+      >
         <SectionTitle title={t('offline.savedAreas')} />
         {areas.map((area) => (
           <AreaRow key={area.id} area={area} onPress={showArea} />

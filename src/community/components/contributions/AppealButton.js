@@ -33,6 +33,7 @@ export function AppealButton({ submission }) {
         icon="scale-balance"
         label={t('contributions.appeal.action')}
         onPress={() => openSheet()}
+        style={{ backgroundColor: colors.track }}
       />
       <Sheet
         isOpen={isOpen}

@@ -47,7 +47,7 @@ export function PhotosField({ maxCount, upload, isUploadFinal }) {
         </View>
       )}
       {photos.length < maxCount && (
-        <View style={layout.row}>
+        <View style={[layout.row, styles.buttons]}>
           <Button
             {...buttonProps}
             icon="camera-outline"
@@ -71,6 +71,7 @@ export function PhotosField({ maxCount, upload, isUploadFinal }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xxs },
+  buttons: { flexWrap: 'wrap', gap: spacing.sm },
   tile: { width: '31.5%', aspectRatio: 1 },
   wideTile: { width: '100%', aspectRatio: 4 / 3 },
 });

@@ -25,6 +25,7 @@ export function PlaceReviews({ place }) {
   const draft = useSelector(selectRefusedReviews)[place.id];
   const openWriteReview = useOpenContributionForm('WriteReview');
   const reviews = list.items.filter(({ id }) => id !== ownReview?.id);
+  const isEmpty = list.isLoaded && [...reviews, ownReview, draft].filter(Boolean).length === 0;
   const openAllReviews = () => navigation.navigate('PlaceReviews', { placeId: place.id });
 
   return (
@@ -40,9 +41,7 @@ export function PlaceReviews({ place }) {
         <ReviewCard key={review.id} review={review} />
       ))}
       {!list.isLoaded && <ListStatus isCompact list={list} />}
-      {list.isLoaded && reviews.length === 0 && !ownReview && (
-        <Text color={colors.muted}>{t('reviews.empty')}</Text>
-      )}
+      {isEmpty && <Text color={colors.muted}>{t('reviews.empty')}</Text>}
       {!ownReview && (
         <Button
           variant="secondary"

@@ -24,7 +24,7 @@ export function VoteCard({ item }) {
   const { formatAuthor, formatCreation } = useItemText();
   const placeName = usePlaceName(item.placeId);
   const { castVote, isVoting } = useVote(buildVerdict);
-  const buttonProps = { isDisabled: isVoting, style: layout.fill };
+  const buttonProps = { isDisabled: isVoting, style: layout.grow };
 
   return (
     <Card style={cardStyles.card}>
