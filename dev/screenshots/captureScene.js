@@ -2,6 +2,8 @@ import path from 'node:path';
 import { createPreview } from '../preview/createPreview.js';
 import { enlargeText } from './enlargeText.js';
 
+const LOADING_TILES_SELECTOR = '[data-testid=map-tiles][aria-busy=true]';
+
 /**
  * Runs `playScene(preview)` in a new browser profile, where `preview.capture(name)` saves an image.
  * Returns `{ captures, problems }`. A scene that throws is captured where it stopped.
@@ -25,6 +27,7 @@ export async function captureScene(browser, { sceneName, playScene }, options) {
       await preview.page.evaluate(enlargeText, textScale);
       await preview.waitUntilIdle();
     }
+    await preview.page.locator(LOADING_TILES_SELECTOR).first().waitFor({ state: 'detached' });
     await saveImage(name);
   }
 

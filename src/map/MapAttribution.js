@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CREDIT_URLS } from '../services/creditUrls.js';
 import { useServices } from '../services/ServicesContext.js';
 import { Text } from '../ui/Text.js';
 import { colors, spacing } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
-
-const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export function MapAttribution({ style }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function MapAttribution({ style }) {
     <Touchable
       role="link"
       hitSlop={spacing.card}
-      onPress={() => linking.openUrl(COPYRIGHT_URL)}
+      onPress={() => linking.openUrl(CREDIT_URLS.openStreetMap)}
       style={[styles.link, style]}
     >
       <Text allowFontScaling={false} variant="caption" color={colors.mapLabel} style={styles.text}>

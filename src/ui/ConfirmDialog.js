@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { Button } from './Button.js';
 import { layout } from './layout.js';
+import { ModalPortal } from './ModalPortal.js';
 import { Text } from './Text.js';
 import { colors, radii, spacing } from './theme.js';
 
@@ -14,7 +15,7 @@ export function ConfirmDialog({ isOpen, title, message, children, ...actions }) 
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <KeyboardAvoidingView behavior="height" style={layout.fill}>
         <Dialog visible dismissable={!isLoading} onDismiss={onCancel} style={styles.dialog}>
           <View style={styles.content}>
@@ -42,7 +43,7 @@ export function ConfirmDialog({ isOpen, title, message, children, ...actions }) 
           </View>
         </Dialog>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

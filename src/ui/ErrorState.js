@@ -6,7 +6,8 @@ import { TextLink } from './TextLink.js';
 import { colors } from './theme.js';
 
 /** A failed read with Retry. `isCompact` fits it in a section instead of filling the screen. */
-export function ErrorState({ isOffline, isCompact, title, message, onRetry }) {
+export function ErrorState({ error, isCompact, title, message, onRetry, ...props }) {
+  const { isOffline = error?.code === 'offline' } = props;
   const { t } = useTranslation();
   const cause = isOffline ? 'offline' : 'error';
   const content = {

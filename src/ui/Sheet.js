@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { ModalPortal } from './ModalPortal.js';
 import { SheetPanel } from './SheetPanel.js';
 
 /**
@@ -19,8 +19,8 @@ export function Sheet({ isOpen, onClose, ...props }) {
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <SheetPanel onClose={onClose} {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { configureFonts, MD3DarkTheme, PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ModalHost } from './ModalHost.js';
 import { colors, fonts } from './theme.js';
 import { ToastProvider } from './ToastProvider.js';
 
@@ -53,7 +54,9 @@ export function UiProvider({ children }) {
       <StatusBar style="light" />
       <SafeAreaProvider>
         <PaperProvider theme={PAPER_THEME}>
-          <ToastProvider>{(areFontsLoaded || fontError) && children}</ToastProvider>
+          <ToastProvider>
+            <ModalHost>{(areFontsLoaded || fontError) && children}</ModalHost>
+          </ToastProvider>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

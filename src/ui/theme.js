@@ -88,6 +88,7 @@ export const typography = {
   bodyStrong: createTextStyle(fonts.semiBold, 15, 21),
   secondary: createTextStyle(fonts.regular, 13, 18, { color: colors.muted }),
   label: createTextStyle(fonts.semiBold, 13, 18),
+  small: createTextStyle(fonts.regular, 12, 16, { color: colors.muted }),
   caption: createTextStyle(fonts.medium, 11, 15, { color: colors.muted }),
 };
 

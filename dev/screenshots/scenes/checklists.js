@@ -1,14 +1,4 @@
-import { createUser } from '../../backend/users.js';
-import { seedTrip } from '../seedTrip.js';
-
-async function openTrip(preview, trip) {
-  const user = await createUser({ displayName: 'Demo 1' });
-  await seedTrip(user.uid, trip);
-  await preview.open();
-  await preview.signIn(user);
-  await preview.openTab(preview.t('trips.title'));
-  await preview.pressButton(new RegExp(trip.name));
-}
+import { openTrip } from '../tripScenes.js';
 
 export const scenes = {
   async trip(preview) {

@@ -73,6 +73,9 @@ export const scenes = {
   async states({ open, capture, failFunction, holdRequests, pressButton, setOffline, t }) {
     await open({ position: OPEN_SEA });
     await capture('empty');
+    await pressButton(t('explore.map'));
+    await capture('map-empty');
+    await pressButton(t('explore.list'));
     await setOffline();
     await pressButton(t('explore.filters.popular'));
     await capture('offline');

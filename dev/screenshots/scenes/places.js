@@ -1,7 +1,19 @@
-async function openCastle({ findByRole, open, pressButton, t }) {
+import { createContributor, seedReview } from '../../../test/support/community.js';
+import { findDemoPlace } from '../findDemoPlace.js';
+
+const CASTLE_NAME = 'Château de Menthon-Saint-Bernard';
+const CASTLE_ROW_PATTERN = /Menthon.*(Castle|Château) ·/;
+const REVIEW_COUNT = 5;
+
+async function searchCastle({ findByRole, open, t }) {
   await open();
   await findByRole('searchbox', t('explore.search')).fill('menthon');
-  await pressButton(/Menthon.*(Castle|Château) ·/);
+  await findByRole('button', CASTLE_ROW_PATTERN).waitFor();
+}
+
+async function openCastle(preview) {
+  await searchCastle(preview);
+  await preview.pressButton(CASTLE_ROW_PATTERN);
 }
 
 export const scenes = {
@@ -13,6 +25,40 @@ export const scenes = {
     await preview.setOffline();
     await preview.scrollBy(-600);
     await preview.capture('detail-offline');
+  },
+
+  async neverLoaded(preview) {
+    await searchCastle(preview);
+    await preview.waitUntilIdle();
+    await preview.setOffline();
+    await preview.pressButton(CASTLE_ROW_PATTERN);
+    await preview.capture('offline');
+    await preview.scrollToText(preview.t('checklists.title'));
+    await preview.capture('offline-scrolled');
+  },
+
+  async loading(preview) {
+    await searchCastle(preview);
+    for (const target of ['firestore', 'getForecast', 'getClimate']) {
+      await preview.holdRequests(target);
+    }
+    await preview.pressButton(CASTLE_ROW_PATTERN);
+    await preview.capture('loading-sections');
+    await preview.open({ link: `embellie://place/${(await findDemoPlace(CASTLE_NAME)).id}` });
+    await preview.capture('loading');
+  },
+
+  async reviews({ capture, open, pressButton, scrollToText, t }) {
+    const { id: placeId } = await findDemoPlace('Château de Thorens');
+    for (let number = 1; number <= REVIEW_COUNT; number += 1) {
+      const author = await createContributor({ displayName: `Demo ${number}` });
+      await seedReview({ placeId, author, rating: 3 + (number % 3), status: 'published' });
+    }
+    await open({ link: `embellie://place/${placeId}` });
+    await scrollToText(t('common.seeAll'));
+    await capture('reviews');
+    await pressButton(t('common.seeAll'));
+    await capture('all-reviews');
   },
 
   async weatherError(preview) {

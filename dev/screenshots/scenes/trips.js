@@ -1,8 +1,9 @@
-import { createUser } from '../../backend/users.js';
 import { pressCalendarDate } from '../../preview/pressCalendarDate.js';
-import { DESTINATIONS, getDate, seedTrip } from '../seedTrip.js';
+import { DESTINATIONS, getDate } from '../seedTrip.js';
+import { openTrip, openTrips } from '../tripScenes.js';
 
 const GULF_TRIP = { name: 'Golfe du Morbihan', startOffset: 8 };
+const LONG_TRIP_NAME = 'Demo 1 : tour du golfe du Morbihan et de la presqu’île de Rhuys';
 const DRY_DAY = { tMin: 12, tMax: 22, windKmh: 12, precipMm: 0, uvMax: 5, code: 1 };
 const WET_DAY = { ...DRY_DAY, tMax: 16, precipMm: 9, uvMax: 2, code: 63 };
 
@@ -16,19 +17,6 @@ function createForecastDays(wetOffsets) {
 function stubForecast(preview, wetOffsets = [2, 9]) {
   const forecast = { days: createForecastDays(wetOffsets), fetchedAt: Date.now() };
   return preview.stubFunction('getForecast', { ...forecast, utcOffsetSeconds: 0 });
-}
-
-async function openTrips(preview, trips = []) {
-  const user = await createUser({ displayName: 'Demo 1' });
-  for (const trip of trips) await seedTrip(user.uid, trip);
-  await preview.open();
-  await preview.signIn(user);
-  await preview.openTab(preview.t('trips.title'));
-}
-
-async function openTrip(preview, trip) {
-  await openTrips(preview, [trip]);
-  await preview.pressButton(new RegExp(trip.name));
 }
 
 async function chooseMenuItem({ pressButton, t }, itemName) {
@@ -145,6 +133,24 @@ export const scenes = {
     await preview.setOffline();
     await preview.pressText(GULF_TRIP.name);
     await preview.capture('detail-offline');
+  },
+
+  async longName(preview) {
+    await stubForecast(preview);
+    await openTrips(preview, [{ ...GULF_TRIP, name: LONG_TRIP_NAME, dayCount: 12 }]);
+    await preview.waitForText(LONG_TRIP_NAME);
+    await preview.capture('list-long-name');
+    await preview.pressText(LONG_TRIP_NAME);
+    await preview.capture('detail-long-name');
+    await chooseMenuItem(preview, 'delete');
+    await preview.capture('delete');
+  },
+
+  async missing(preview) {
+    await openTrips(preview);
+    await preview.page.evaluate(() => window.embellieServices.notifications.tapReminder('deleted'));
+    await preview.waitForText(preview.t('trips.missing.title'));
+    await preview.capture();
   },
 
   async addToTrip(preview) {

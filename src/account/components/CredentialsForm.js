@@ -1,6 +1,6 @@
 import { PASSWORD_MIN_LENGTH } from '@embellie/domain/accounts';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button.js';
@@ -10,10 +10,15 @@ import { spacing } from '../../ui/theme.js';
 import { AccountErrorBanner } from './AccountErrorBanner.js';
 import { EmailField } from './EmailField.js';
 
+// The keyboard stays open while its Next key moves to the following field.
+const NEXT_KEY_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' };
+
 export function CredentialsForm({ isSignUp, error, onForgotPassword }) {
   const { t } = useTranslation();
   const { values, isSubmitting, submitForm } = useFormikContext();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const emailRef = useRef(null);
+  const passwordRef = useRef(null);
 
   return (
     <View style={styles.form}>
@@ -24,10 +29,17 @@ export function CredentialsForm({ isSignUp, error, onForgotPassword }) {
           hint={t('account.displayNameHint')}
           autoCapitalize="words"
           autoComplete="nickname"
+          {...NEXT_KEY_PROPS}
+          onSubmitEditing={() => emailRef.current.focus()}
         />
       )}
-      <EmailField />
+      <EmailField
+        ref={emailRef}
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => passwordRef.current.focus()}
+      />
       <FormTextField
+        ref={passwordRef}
         name="password"
         label={t('account.password')}
         hint={isSignUp && t('account.passwordHint', { length: PASSWORD_MIN_LENGTH })}

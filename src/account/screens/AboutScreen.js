@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import logo from '../../../assets/splash-icon.png';
+import { CREDIT_URLS } from '../../services/creditUrls.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { Icon } from '../../ui/Icon.js';
 import { layout } from '../../ui/layout.js';
@@ -11,20 +12,13 @@ import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { SectionTitle } from '../../ui/SectionTitle.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
+import { TopicRow } from '../components/TopicRow.js';
 
 const PRIVACY_TOPICS = [
   { topic: 'position', icon: 'crosshairs-gps' },
   { topic: 'account', icon: 'account-lock-outline' },
   { topic: 'contributions', icon: 'image-outline' },
   { topic: 'crashes', icon: 'bug-outline' },
-];
-
-const CREDITS = [
-  { source: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
-  { source: 'openMeteo', url: 'https://open-meteo.com/' },
-  { source: 'geoNames', url: 'https://www.geonames.org/' },
-  { source: 'naturalEarth', url: 'https://www.naturalearthdata.com/' },
-  { source: 'srtm', url: 'https://www.earthdata.nasa.gov/data/instruments/srtm' },
 ];
 
 export function AboutScreen({ navigation }) {
@@ -54,18 +48,17 @@ export function AboutScreen({ navigation }) {
       <SectionTitle title={t('about.privacyTitle')} />
       <ListGroup>
         {PRIVACY_TOPICS.map(({ topic, icon }) => (
-          <ListRow
+          <TopicRow
             key={topic}
             icon={icon}
             title={t(`about.privacy.${topic}.title`)}
-            subtitle={t(`about.privacy.${topic}.text`)}
-            style={styles.paragraphRow}
+            text={t(`about.privacy.${topic}.text`)}
           />
         ))}
       </ListGroup>
       <SectionTitle title={t('about.creditsTitle')} />
       <ListGroup>
-        {CREDITS.map(({ source, url }) => (
+        {Object.entries(CREDIT_URLS).map(([source, url]) => (
           <ListRow
             key={source}
             role="link"
@@ -82,5 +75,4 @@ export function AboutScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   logo: { width: 64, height: 64 },
-  paragraphRow: { alignItems: 'flex-start', paddingVertical: 12 },
 });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../ui/Banner.js';
 import { Button } from '../../ui/Button.js';
@@ -8,14 +7,14 @@ import { CheckboxRow } from '../../ui/CheckboxRow.js';
 import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
 import { ListGroup } from '../../ui/ListGroup.js';
-import { ListRow } from '../../ui/ListRow.js';
 import { Screen } from '../../ui/Screen.js';
 import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { Text } from '../../ui/Text.js';
 import { TextField } from '../../ui/TextField.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { colors } from '../../ui/theme.js';
 import { useToast } from '../../ui/ToastProvider.js';
 import { AccountErrorBanner } from '../components/AccountErrorBanner.js';
+import { TopicRow } from '../components/TopicRow.js';
 import { useDeleteAccountMutation, useReauthenticateMutation } from '../services/deletionApi.js';
 import { closeSession } from '../services/session.js';
 
@@ -70,12 +69,11 @@ export function DeleteAccountScreen({ account, navigation }) {
       <Text color={colors.muted}>{t('deletion.warning')}</Text>
       <ListGroup>
         {CONSEQUENCES.map(({ topic, icon }) => (
-          <ListRow
+          <TopicRow
             key={topic}
             icon={icon}
             title={t(`deletion.${topic}.title`)}
-            subtitle={t(`deletion.${topic}.text`)}
-            style={styles.paragraphRow}
+            text={t(`deletion.${topic}.text`)}
           />
         ))}
       </ListGroup>
@@ -109,7 +107,3 @@ export function DeleteAccountScreen({ account, navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  paragraphRow: { alignItems: 'flex-start', paddingVertical: spacing.gap },
-});

@@ -1,36 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../ui/Banner.js';
+import { SubmitPlaceButton } from '../../community/components/submissions/SubmitPlaceButton.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
 import { ErrorState } from '../../ui/ErrorState.js';
+import { IconText } from '../../ui/IconText.js';
 import { LoadingState } from '../../ui/LoadingState.js';
-import { TextLink } from '../../ui/TextLink.js';
-import { spacing } from '../../ui/theme.js';
+import { colors, spacing } from '../../ui/theme.js';
 import { ResultCarousel } from './ResultCarousel.js';
 
-function ResultsState({ results }) {
+function ResultsState({ results, center }) {
   const { t } = useTranslation();
   const { error, isFetching, canLoadMore, loadMore, refetch } = results;
 
   if (isFetching) return <LoadingState rowCount={1} />;
-  if (error) return <ErrorState isCompact isOffline={error.code === 'offline'} onRetry={refetch} />;
+  if (error) return <ErrorState isCompact error={error} onRetry={refetch} />;
   return (
-    <Banner
-      icon="map-search-outline"
-      message={t('explore.noPlaces')}
-      action={canLoadMore && <TextLink label={t('explore.more')} onPress={loadMore} />}
-    />
+    <Card style={styles.empty}>
+      <IconText icon="map-search-outline" color={colors.cloud}>
+        {t('explore.noPlaces')}
+      </IconText>
+      {canLoadMore ? (
+        <Button variant="text" label={t('explore.more')} onPress={loadMore} />
+      ) : (
+        <SubmitPlaceButton center={center} />
+      )}
+    </Card>
   );
 }
 
 /** The bottom of the full map: the result cards, or the reason why there are none. */
 export function MapResults({ explore, selectedPlace, onSelect }) {
-  const { results, openPlace } = explore;
+  const { origin, results, openPlace } = explore;
 
   if (!selectedPlace) {
     return (
       <View style={styles.state}>
-        <ResultsState results={results} />
+        <ResultsState results={results} center={origin.center} />
       </View>
     );
   }
@@ -47,4 +54,5 @@ export function MapResults({ explore, selectedPlace, onSelect }) {
 
 const styles = StyleSheet.create({
   state: { paddingHorizontal: spacing.page },
+  empty: { paddingBottom: spacing.xxs },
 });

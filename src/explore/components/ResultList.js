@@ -11,7 +11,11 @@ import { ResultRow } from './ResultRow.js';
 
 const MAX_TOWN_COUNT = 3;
 
-const findFavourableDay = (days) => days.find(isFavourableDay);
+// The weather filter checks each place's exact forecast, so its rows show that one.
+const FAVOURABLE_WEATHER_PROPS = {
+  isExactForecast: true,
+  selectDay: (days) => days.find(isFavourableDay),
+};
 
 export function ResultList({ explore }) {
   const { origin, filters, parameters, query, results, openPlace } = explore;
@@ -19,7 +23,7 @@ export function ResultList({ explore }) {
   const listRef = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const searchKey = JSON.stringify(parameters);
-  const selectDay = filters.favourableWeatherOnly ? findFavourableDay : undefined;
+  const weatherProps = filters.favourableWeatherOnly && FAVOURABLE_WEATHER_PROPS;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -36,9 +40,7 @@ export function ResultList({ explore }) {
       ref={listRef}
       testID="explore-results"
       data={results.places}
-      renderItem={({ item }) => (
-        <ResultRow place={item} selectDay={selectDay} onPress={openPlace} />
-      )}
+      renderItem={({ item }) => <ResultRow place={item} {...weatherProps} onPress={openPlace} />}
       ListHeaderComponent={<ResultListHeader explore={explore} towns={towns} />}
       ListFooterComponent={<ResultListFooter explore={explore} hasTowns={towns.length > 0} />}
       initialNumToRender={8}

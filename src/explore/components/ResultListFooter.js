@@ -20,7 +20,7 @@ function PagingState({ explore, hasOtherMatches }) {
     return (
       <ErrorState
         isCompact={hasPlaces || hasOtherMatches}
-        isOffline={error.code === 'offline'}
+        error={error}
         onRetry={canLoadMore ? loadMore : refetch}
       />
     );

@@ -15,7 +15,7 @@ function TownResults({ query, biasPosition, onSelect }) {
   const { t } = useTranslation();
   const { towns, isFetching, error, refetch } = useTownSearch(query, biasPosition);
 
-  if (error) return <ErrorState isCompact isOffline={error.code === 'offline'} onRetry={refetch} />;
+  if (error) return <ErrorState isCompact error={error} onRetry={refetch} />;
   if (towns.length > 0) {
     return (
       <ListGroup>

@@ -30,9 +30,7 @@ export function WeekendScreen({ navigation, route }) {
     <Screen isScrollable header={header} contentStyle={styles.content}>
       <ForecastStatus forecast={forecast} />
       {isLoading && <LoadingState />}
-      {results.error && (
-        <ErrorState isOffline={results.error.code === 'offline'} onRetry={results.refetch} />
-      )}
+      {results.error && <ErrorState error={results.error} onRetry={results.refetch} />}
       {places.map((place) => (
         <ResultRow
           key={place.id}

@@ -21,7 +21,7 @@ export function PlacePlaceholder({ error, isRemoved, onRetry, onBack }) {
           onAction={onBack}
         />
       )}
-      {error && !isRemoved && <ErrorState isOffline={error.code === 'offline'} onRetry={onRetry} />}
+      {error && !isRemoved && <ErrorState error={error} onRetry={onRetry} />}
     </Screen>
   );
 }

@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { ErrorState } from '../../ui/ErrorState.js';
-import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { PlaceNotice } from '../components/PlaceNotice.js';
 import { PlacePage } from '../components/PlacePage.js';
 import { PlacePlaceholder } from '../components/PlacePlaceholder.js';
 import { useGetPlaceQuery } from '../services/placesApi.js';
@@ -11,7 +8,6 @@ const REMOVED_ERROR_CODES = new Set(['not-found', 'permission-denied']);
 
 /** Route params: `placeId`, and optionally the place's `summary` to show at once. */
 export function PlaceDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { placeId, summary } = route.params;
   const query = useGetPlaceQuery(placeId, { refetchOnMountOrArgChange: true });
   const error = query.isFetching ? undefined : query.error;
@@ -29,15 +25,6 @@ export function PlaceDetailScreen({ navigation, route }) {
     );
   }
 
-  const notice = error ? (
-    <ErrorState
-      isCompact
-      isOffline={error.code === 'offline'}
-      message={t('places.incomplete')}
-      onRetry={query.refetch}
-    />
-  ) : (
-    place.storedAt && <OfflineNotice storedAt={place.storedAt} />
-  );
+  const notice = <PlaceNotice error={error} storedAt={place.storedAt} onRetry={query.refetch} />;
   return <PlacePage key={placeId} place={place} notice={notice} onBack={navigation.goBack} />;
 }

@@ -3,6 +3,7 @@ import { splitWords } from '@embellie/domain/search/normalize';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CREDIT_URLS } from '../../services/creditUrls.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { Button } from '../../ui/Button.js';
 import { useToast } from '../../ui/ToastProvider.js';
@@ -12,7 +13,7 @@ const MAX_FILE_NAME_LENGTH = 80;
 const COPYRIGHTS = {
   osm: {
     author: 'OpenStreetMap contributors',
-    licenseUrl: 'https://www.openstreetmap.org/copyright',
+    licenseUrl: CREDIT_URLS.openStreetMap,
   },
 };
 

@@ -10,9 +10,7 @@ export function Legend({ items }) {
       {items.map(({ label, color }) => (
         <View key={label} style={styles.item}>
           <View style={[styles.dot, { backgroundColor: color }]} />
-          <Text variant="secondary" style={styles.label}>
-            {label}
-          </Text>
+          <Text variant="small">{label}</Text>
         </View>
       ))}
     </View>
@@ -23,5 +21,4 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gap, rowGap: spacing.xxs },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
-  label: { fontSize: 12 },
 });

@@ -35,9 +35,7 @@ export const TrailFigures = memo(function TrailFigures({ trail }) {
           style={styles.figure}
         >
           <Text variant="card">{value}</Text>
-          <Text variant="secondary" style={styles.label}>
-            {label}
-          </Text>
+          <Text variant="small">{label}</Text>
         </View>
       ))}
     </View>
@@ -47,5 +45,4 @@ export const TrailFigures = memo(function TrailFigures({ trail }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   figure: { width: '33.3%', paddingRight: spacing.sm },
-  label: { fontSize: 12, lineHeight: 16 },
 });

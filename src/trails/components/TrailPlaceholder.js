@@ -36,7 +36,7 @@ export function TrailPlaceholder({ error, onRetry, onBack }) {
           onAction={onBack}
         />
       )}
-      {error && !isAbsent && <ErrorState isOffline={error.code === 'offline'} onRetry={onRetry} />}
+      {error && !isAbsent && <ErrorState error={error} onRetry={onRetry} />}
     </Screen>
   );
 }

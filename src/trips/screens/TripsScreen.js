@@ -44,7 +44,7 @@ export function TripsScreen({ navigation }) {
   function renderEmptyList() {
     if (isKnownEmpty) return <TripsEmptyState onNewTrip={openWizard} />;
     if (pull.isFetching) return <LoadingState rowCount={3} />;
-    return <ErrorState isOffline={pull.error?.code === 'offline'} onRetry={pull.refetch} />;
+    return <ErrorState error={pull.error} onRetry={pull.refetch} />;
   }
 
   return (

@@ -35,16 +35,9 @@ export function ClimateCard({ place }) {
   }
   if (isFetching || !error) return <Skeleton height={170} radius={radii.card} />;
 
-  const isOffline = error.code === 'offline';
-  return (
-    <ErrorState
-      isCompact
-      isOffline={isOffline}
-      title={isOffline ? t('climate.unavailableOffline') : t('climate.unavailable')}
-      message=""
-      onRetry={refetch}
-    />
-  );
+  // Place Detail already says that the device is offline, and the query reruns on reconnection.
+  if (error.code === 'offline') return null;
+  return <ErrorState isCompact title={t('climate.unavailable')} message="" onRetry={refetch} />;
 }
 
 const styles = StyleSheet.create({

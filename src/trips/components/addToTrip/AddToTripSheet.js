@@ -38,7 +38,7 @@ export function AddToTripSheet({ place, onNewTrip, onClose }) {
     <Sheet isOpen title={t('trips.add.title')} onClose={onClose}>
       {!selectedTrip && pull.isFetching && <LoadingState rowCount={1} />}
       {!selectedTrip && pull.isError && (
-        <ErrorState isCompact isOffline={pull.error.code === 'offline'} onRetry={pull.refetch} />
+        <ErrorState isCompact error={pull.error} onRetry={pull.refetch} />
       )}
       <ListGroup>
         {trips.map((trip) => (

@@ -29,7 +29,7 @@ export function NearbySuggestions({ trip, dayIndex, forecastDays, onAdd }) {
         {isFetching || !error ? (
           <LoadingState rowCount={1} />
         ) : (
-          <ErrorState isCompact isOffline={error.code === 'offline'} onRetry={refetch} />
+          <ErrorState isCompact error={error} onRetry={refetch} />
         )}
       </>
     );
