@@ -23,11 +23,12 @@ export async function captureScene(browser, { sceneName, playScene }, options) {
 
   async function capture(name = sceneName) {
     await preview.waitUntilIdle();
+    await preview.page.locator(LOADING_TILES_SELECTOR).first().waitFor({ state: 'detached' });
+    await preview.waitUntilIdle();
     if (textScale !== 1) {
       await preview.page.evaluate(enlargeText, textScale);
       await preview.waitUntilIdle();
     }
-    await preview.page.locator(LOADING_TILES_SELECTOR).first().waitFor({ state: 'detached' });
     await saveImage(name);
   }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, toCalendarDate } from '@embellie/domain/calendar';
 import { planTrip } from '@embellie/domain/tripPlanning';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getDatabase } from '../../functions/shared/firestore.js';
 import { buildCreationEntry } from '../../src/trips/store/tripWrites.js';
 import { callFunction } from '../backend/functionsClient.js';
+import { getDate } from '../getDate.js';
 
 export const DESTINATIONS = {
   annecy: { destName: 'Annecy', destLat: 45.8992, destLon: 6.1294 },
@@ -12,9 +12,6 @@ export const DESTINATIONS = {
   saintMalo: { destName: 'Saint-Malo', destLat: 48.6493, destLon: -2.0257 },
   vannes: { destName: 'Vannes', destLat: 47.6582, destLon: -2.7608 },
 };
-
-/** Returns the calendar date `dayOffset` days from today. */
-export const getDate = (dayOffset) => addCalendarDays(toCalendarDate(Date.now()), dayOffset);
 
 /**
  * Stores a trip of the account `uid`, planned from the demo places. It starts `startOffset` days

@@ -71,7 +71,9 @@ function createTimeFormatters(locale, t) {
   }
 
   function formatDate(date, style = 'dayMonth') {
-    return formatWallClock(parseCalendarDate(date), DATE_STYLES[style]);
+    const text = formatWallClock(parseCalendarDate(date), DATE_STYLES[style]);
+    // Intl omits the ordinal that French uses for the first day of a month.
+    return locale === LOCALES.fr ? text.replace(/\b1\b/, '1er') : text;
   }
 
   function formatDateRange(startDate, endDate) {

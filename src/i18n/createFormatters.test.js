@@ -18,6 +18,13 @@ test('uses a decimal comma in French', () => {
 });
 
 test.each([
+  ['2027-02-01', '1er février 2027'],
+  ['2027-02-11', '11 février 2027'],
+])('formats %s in French as %s', (date, expected) => {
+  expect(french.formatDate(date, 'long')).toBe(expected);
+});
+
+test.each([
   [5, '5 min'],
   [59.6, '1 h'],
   [305, '5 h 05'],

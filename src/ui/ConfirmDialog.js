@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { Button } from './Button.js';
@@ -18,29 +18,33 @@ export function ConfirmDialog({ isOpen, title, message, children, ...actions }) 
     <ModalPortal>
       <KeyboardAvoidingView behavior="height" style={layout.fill}>
         <Dialog visible dismissable={!isLoading} onDismiss={onCancel} style={styles.dialog}>
-          <View style={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" variant="section">
               {title}
             </Text>
             {Boolean(message) && <Text color={colors.muted}>{message}</Text>}
             {children}
-            <View style={[layout.row, styles.actions]}>
+            <View style={[layout.buttonRow, styles.actions]}>
               <Button
                 variant="secondary"
                 label={cancelLabel ?? t('common.cancel')}
                 isDisabled={isLoading}
                 onPress={() => onCancel()}
-                style={layout.fill}
+                style={layout.grow}
               />
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
                 isLoading={isLoading}
                 onPress={() => onConfirm()}
-                style={layout.fill}
+                style={layout.grow}
               />
             </View>
-          </View>
+          </ScrollView>
         </Dialog>
       </KeyboardAvoidingView>
     </ModalPortal>
@@ -49,11 +53,14 @@ export function ConfirmDialog({ isOpen, title, message, children, ...actions }) 
 
 const styles = StyleSheet.create({
   dialog: {
+    maxHeight: '85%',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.gap, marginTop: 0, padding: spacing.page + spacing.xs },
-  actions: { alignItems: 'stretch', marginTop: spacing.sm },
+  // Paper gives a dialog's first child a top margin.
+  scroll: { flexGrow: 0, marginTop: 0 },
+  content: { gap: spacing.gap, padding: spacing.page + spacing.xs },
+  actions: { marginTop: spacing.sm },
 });

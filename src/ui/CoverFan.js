@@ -1,12 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoverArt } from './CoverArt.js';
 import { colors, radii, spacing } from './theme.js';
 
+// With less room, the full size would push the main action out of view.
+const MIN_HEIGHT_FOR_FULL_SIZE = 720;
+
 /** Three overlapping covers, the illustration of welcoming empty states. */
 export function CoverFan() {
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
+
   return (
-    <View style={styles.fan}>
+    <View style={[styles.fan, isShortScreen && styles.reduced]}>
       <CoverArt category="lake" palette="morning" style={[styles.side, styles.left]} />
       <CoverArt category="other" palette="goldenHour" style={styles.center} />
       <CoverArt category="village" palette="dusk" style={[styles.side, styles.right]} />
@@ -16,6 +21,7 @@ export function CoverFan() {
 
 const styles = StyleSheet.create({
   fan: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.section },
+  reduced: { marginTop: -44, marginBottom: -24, transform: [{ scale: 0.7 }] },
   center: {
     zIndex: 1,
     width: 168,

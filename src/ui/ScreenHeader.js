@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTitleVariant } from './getTitleVariant.js';
 import { IconButton } from './IconButton.js';
 import { layout } from './layout.js';
 import { Text } from './Text.js';
@@ -26,7 +27,7 @@ export function ScreenHeader({ title, subtitle, onBack, backIcon = 'arrow-left',
       <View style={layout.fill}>
         <Text
           role="heading"
-          variant="screen"
+          variant={getTitleVariant(title)}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >

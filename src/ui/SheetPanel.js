@@ -61,7 +61,7 @@ export function SheetPanel({ onClose, title, footer, children }) {
             />
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
-          {footer && <View style={layout.row}>{footer}</View>}
+          {footer && <View style={layout.buttonRow}>{footer}</View>}
         </BottomSheetScrollView>
       </BottomSheet>
     </Animated.View>

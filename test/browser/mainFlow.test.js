@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getDate } from '../../dev/getDate.js';
 import { pressCalendarDate } from '../../dev/preview/pressCalendarDate.js';
-import { getDate } from '../../dev/screenshots/seedTrip.js';
 import { getDatabase, waitUntil } from '../support/backend.js';
 import { setUpBrowser } from '../support/browser.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays } from '@embellie/domain/calendar';
 import { screen, userEvent } from '@testing-library/react-native';
+import { getDate } from '../../dev/getDate.js';
 import { commitWrites } from '../../src/services/commitWrites.js';
 import { flushRecords } from '../../src/store/startSync.js';
 import { tripSaved } from '../../src/trips/store/tripsSlice.js';
@@ -10,11 +10,7 @@ import { openTab, pressButton, renderApp, signUpTestUser } from './renderApp.js'
 import { restoreSignedInStore } from './restoreSignedInStore.js';
 import { createStopPlace, createTripFixture } from './tripFixtures.js';
 
-/** Returns the date `dayOffset` days from today in France, where a test's forecast starts. */
-export function getDate(dayOffset) {
-  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
-  return addCalendarDays(today, dayOffset);
-}
+export { getDate };
 
 /** Starts the app on the Trips tab of a new account that has `trips` on the server. */
 export async function renderTripsTab({ trips = [], services = createTestServices() } = {}) {

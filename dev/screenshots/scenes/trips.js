@@ -1,5 +1,6 @@
+import { getDate } from '../../getDate.js';
 import { pressCalendarDate } from '../../preview/pressCalendarDate.js';
-import { DESTINATIONS, getDate } from '../seedTrip.js';
+import { DESTINATIONS } from '../seedTrip.js';
 import { openTrip, openTrips } from '../tripScenes.js';
 
 const GULF_TRIP = { name: 'Golfe du Morbihan', startOffset: 8 };

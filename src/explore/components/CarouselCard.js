@@ -31,7 +31,7 @@ export const CarouselCard = memo(function CarouselCard({ place, width, isSelecte
         <Badge
           tone={isFavourableDay(bestDay) ? 'success' : 'info'}
           icon={getConditionIcon(bestDay.code).icon}
-          label={t('weather.bestDay', {
+          label={t('explore.bestDay', {
             day: `${formatDate(bestDay.date, 'weekdayShort')} ${formatTemperature(bestDay.tMax)}`,
           })}
           style={styles.badge}

@@ -37,9 +37,9 @@ export function CategoryFilter({ categories, onChange }) {
               label={t('explore.clear')}
               isDisabled={categories.length === 0}
               onPress={() => onChange([])}
-              style={layout.fill}
+              style={layout.grow}
             />
-            <Button label={t('common.done')} onPress={() => setIsOpen(false)} style={layout.fill} />
+            <Button label={t('common.done')} onPress={() => setIsOpen(false)} style={layout.grow} />
           </>
         }
       >

@@ -19,7 +19,9 @@ export function SearchControls({ explore, inputRef, trailing }) {
           ref={inputRef}
           value={searchField.text}
           accessibilityLabel={t('explore.search')}
-          placeholder={trailing ? t('explore.searchShort') : t('explore.search')}
+          placeholder={
+            trailing || searchField.isOpen ? t('explore.searchShort') : t('explore.search')
+          }
           onChangeText={searchField.setText}
           onFocus={searchField.open}
           onSubmitEditing={searchField.close}

@@ -1,6 +1,5 @@
 import { getLocalizedName } from '@embellie/domain/languages';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -8,10 +7,11 @@ import { PlaceCover } from '../../places/components/PlaceCover.js';
 import { useDistanceLabel } from '../../places/hooks/useDistanceLabel.js';
 import { Badge } from '../../ui/Badge.js';
 import { Card } from '../../ui/Card.js';
+import { IconText } from '../../ui/IconText.js';
 import { layout } from '../../ui/layout.js';
 import { Rating } from '../../ui/Rating.js';
 import { Text } from '../../ui/Text.js';
-import { spacing } from '../../ui/theme.js';
+import { categoryStyles, spacing } from '../../ui/theme.js';
 import { getConditionIcon } from '../../weather/conditionIcons.js';
 import { useAreaForecast } from '../../weather/hooks/useForecast.js';
 import { findBestWeekendDay } from '../weekend.js';
@@ -19,11 +19,9 @@ import { findBestWeekendDay } from '../weekend.js';
 export const WEEKEND_CARD_WIDTH = 164;
 
 export const WeekendCard = memo(function WeekendCard({ place, onPress }) {
-  const { t } = useTranslation();
   const { formatDate, formatTemperature, language } = useFormatters();
   const day = findBestWeekendDay(useAreaForecast(place).days, place);
   const distance = useDistanceLabel(place);
-  const hasRating = place.ratingCount > 0;
 
   return (
     <Card isPadded={false} onPress={() => onPress(place)} style={styles.card}>
@@ -42,11 +40,15 @@ export const WeekendCard = memo(function WeekendCard({ place, onPress }) {
         <Text variant="bodyStrong" numberOfLines={2}>
           {getLocalizedName(place, language)}
         </Text>
-        <View style={layout.row}>
-          <Text variant="secondary" numberOfLines={1} style={layout.fill}>
-            {hasRating ? distance : `${t(`categories.${place.category}`)} · ${distance}`}
-          </Text>
-          {hasRating && <Rating average={place.ratingAvg} />}
+        <View style={[layout.row, styles.details]}>
+          <IconText
+            icon={categoryStyles[place.category].icon}
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {distance}
+          </IconText>
+          {place.ratingCount > 0 && <Rating average={place.ratingAvg} />}
         </View>
       </View>
     </Card>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
   card: { width: WEEKEND_CARD_WIDTH },
   cover: { height: 100 },
   badge: { position: 'absolute', bottom: spacing.sm - 2, left: spacing.sm - 2 },
+  details: { gap: spacing.xs },
   text: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUserPosition } from '../../explore/hooks/useUserPosition.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
-import { layout } from '../../ui/layout.js';
 import { Rating } from '../../ui/Rating.js';
-import { Text } from '../../ui/Text.js';
 import { spacing } from '../../ui/theme.js';
 import { useDescribeLocality } from '../hooks/useDescribeLocality.js';
 import { PlaceCaption } from './PlaceCaption.js';
+import { PlaceTitle } from './PlaceTitle.js';
 
 export function PlaceHeading({ place }) {
   const { language } = useFormatters();
@@ -18,12 +17,9 @@ export function PlaceHeading({ place }) {
 
   return (
     <View style={styles.heading}>
-      <View style={layout.row}>
-        <Text role="heading" variant="screen" style={layout.fill}>
-          {getLocalizedName(place, language)}
-        </Text>
+      <PlaceTitle name={getLocalizedName(place, language)}>
         {place.ratingCount > 0 && <Rating average={place.ratingAvg} count={place.ratingCount} />}
-      </View>
+      </PlaceTitle>
       <PlaceCaption
         category={place.category}
         locality={describeLocality(place)}

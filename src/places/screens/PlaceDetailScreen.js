@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { PlaceNotice } from '../components/PlaceNotice.js';
 import { PlacePage } from '../components/PlacePage.js';
 import { PlacePlaceholder } from '../components/PlacePlaceholder.js';
@@ -8,6 +9,7 @@ const REMOVED_ERROR_CODES = new Set(['not-found', 'permission-denied']);
 
 /** Route params: `placeId`, and optionally the place's `summary` to show at once. */
 export function PlaceDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { placeId, summary } = route.params;
   const query = useGetPlaceQuery(placeId, { refetchOnMountOrArgChange: true });
   const error = query.isFetching ? undefined : query.error;
@@ -17,8 +19,9 @@ export function PlaceDetailScreen({ navigation, route }) {
   if (!place || isRemoved) {
     return (
       <PlacePlaceholder
+        title={t('places.title')}
         error={error}
-        isRemoved={isRemoved}
+        missingMessage={isRemoved && t('places.removed')}
         onRetry={query.refetch}
         onBack={navigation.goBack}
       />

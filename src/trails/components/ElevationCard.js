@@ -36,7 +36,8 @@ export function ElevationCard(profileProps) {
   const legendItems = slopeColors.map((color, band) => {
     const from = SLOPE_BAND_LIMITS_PCT[band - 1] ?? 0;
     const to = SLOPE_BAND_LIMITS_PCT[band];
-    return { color, label: to ? `${from}–${formatPercent(to)}` : `${formatPercent(from)}+` };
+    if (to) return { color, label: `${from}–${formatPercent(to)}` };
+    return { color, label: t('trails.profile.steepestBand', { slope: formatPercent(from) }) };
   });
 
   return (

@@ -12,10 +12,10 @@ import { DirectionsButton } from '../../directions/components/DirectionsButton.j
 import { FollowTrailButton } from '../../directions/components/FollowTrailButton.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { useScreenBackHandler } from '../../navigation/useScreenBackHandler.js';
+import { PlaceTitle } from '../../places/components/PlaceTitle.js';
 import { Card } from '../../ui/Card.js';
 import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
-import { Text } from '../../ui/Text.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 import { CursorMarker } from './CursorMarker.js';
 import { DaylightAdvice } from './DaylightAdvice.js';
@@ -26,8 +26,6 @@ import { SurfaceBar } from './SurfaceBar.js';
 import { TrailFigures } from './TrailFigures.js';
 import { TrailMap } from './TrailMap.js';
 import { TrailNotices } from './TrailNotices.js';
-
-const LONG_NAME_LENGTH = 40;
 
 /** The layout of Trail Detail. The map stays in view, so that it can follow the profile's cursor. */
 export function TrailPage({ place, trail, segments, profile, onBack }) {
@@ -67,16 +65,9 @@ export function TrailPage({ place, trail, segments, profile, onBack }) {
           style={[layout.fill, styles.panel]}
           contentContainerStyle={[layout.page, styles.content]}
         >
-          <View style={layout.row}>
-            <Text
-              role="heading"
-              variant={name.length > LONG_NAME_LENGTH ? 'section' : 'screen'}
-              style={layout.fill}
-            >
-              {name}
-            </Text>
+          <PlaceTitle name={name}>
             <DifficultyBadge difficulty={trail.difficulty} />
-          </View>
+          </PlaceTitle>
           <DangerBanner dangers={dangers} />
           <TrailNotices trail={trail} />
           <Card style={styles.figures}>

@@ -6,13 +6,17 @@ import { Text } from '../../ui/Text.js';
 import { getDayColor, radii, spacing } from '../../ui/theme.js';
 import { DayForecast } from './DayForecast.js';
 
-export const DAY_TAB_WIDTH = 104;
-
-export const DayTab = memo(function DayTab({ date, dayIndex, isSelected, onSelect, ...forecast }) {
+export const DayTab = memo(function DayTab({ date, dayIndex, width, ...props }) {
+  const { isSelected, onSelect, ...forecast } = props;
   const { formatDate } = useFormatters();
 
   return (
-    <Card role="tab" isSelected={isSelected} onPress={() => onSelect(dayIndex)} style={styles.tab}>
+    <Card
+      role="tab"
+      isSelected={isSelected}
+      onPress={() => onSelect(dayIndex)}
+      style={[styles.tab, { width }]}
+    >
       <View style={styles.title}>
         <View style={[styles.dot, { backgroundColor: getDayColor(dayIndex).fill }]} />
         <Text variant="label">{formatDate(date, 'weekdayDay')}</Text>
@@ -25,7 +29,6 @@ export const DayTab = memo(function DayTab({ date, dayIndex, isSelected, onSelec
 const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
-    width: DAY_TAB_WIDTH,
     gap: spacing.xxs,
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.sm,

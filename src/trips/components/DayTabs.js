@@ -1,20 +1,23 @@
 import { listTripDates } from '@embellie/domain/trip';
 import { findWeatherDay } from '@embellie/domain/itinerary';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { spacing } from '../../ui/theme.js';
-import { DAY_TAB_WIDTH, DayTab } from './DayTab.js';
+import { DayTab } from './DayTab.js';
+
+const BASE_TAB_WIDTH = 104;
 
 /** The trip's days as tabs. Together they are its forecast strip; `forecast` is `useForecast`'s. */
 export function DayTabs({ trip, forecast, selectedIndex, onSelect }) {
   const scrollRef = useRef(null);
+  const tabWidth = BASE_TAB_WIDTH * Math.max(1, useWindowDimensions().fontScale);
 
   useEffect(() => {
     scrollRef.current.scrollTo({
-      x: Math.max(0, selectedIndex - 1) * (DAY_TAB_WIDTH + spacing.sm),
+      x: Math.max(0, selectedIndex - 1) * (tabWidth + spacing.sm),
     });
-  }, [selectedIndex]);
+  }, [selectedIndex, tabWidth]);
 
   return (
     <ScrollView
@@ -30,6 +33,7 @@ export function DayTabs({ trip, forecast, selectedIndex, onSelect }) {
           key={date}
           date={date}
           dayIndex={dayIndex}
+          width={tabWidth}
           weather={findWeatherDay(forecast.days, date)}
           hasForecast={forecast.days.length > 0}
           isLoading={forecast.isLoading}

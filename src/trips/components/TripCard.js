@@ -61,6 +61,6 @@ export const TripCard = memo(function TripCard({ trip, today, onPress }) {
 const styles = StyleSheet.create({
   cover: { height: 150 },
   body: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-  weather: { flexDirection: 'row', gap: spacing.xs },
+  weather: { flexDirection: 'row', gap: spacing.sm },
   badge: { position: 'absolute', top: spacing.gap, left: spacing.gap },
 });

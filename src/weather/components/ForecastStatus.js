@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { ErrorState } from '../../ui/ErrorState.js';
+import { IconText } from '../../ui/IconText.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 
 /** Says why the result of `useForecast` is old or missing; nothing when it is current. */
@@ -14,8 +15,9 @@ export function ForecastStatus({ forecast }) {
 
   if (days.length > 0) {
     if (!isOffline && !isStale) return null;
-    const age = formatAge(clock.now() - fetchedAt);
-    return <OfflineNotice message={t('weather.updated', { age })} />;
+    const message = t('weather.updated', { age: formatAge(clock.now() - fetchedAt) });
+    if (isStale) return <OfflineNotice message={message} />;
+    return <IconText icon="clock-outline">{message}</IconText>;
   }
   if (!isError && !isStale) return null;
   return (

@@ -31,7 +31,7 @@ export function DayPreview({ trip, day }) {
             variant="body"
             icon={categoryStyles[place.category].icon}
             iconColor={categoryStyles[place.category].color}
-            numberOfLines={1}
+            numberOfLines={2}
             style={layout.fill}
           >
             {getLocalizedName(place, language)}

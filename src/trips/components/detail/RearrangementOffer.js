@@ -68,12 +68,12 @@ export function RearrangementOffer({ trip, forecastDays }) {
               variant="secondary"
               label={t('trips.offer.decline')}
               onPress={declineOffer}
-              style={layout.fill}
+              style={layout.grow}
             />
             <Button
               label={t(`trips.offer.${type}.accept`)}
               onPress={acceptOffer}
-              style={layout.fill}
+              style={layout.grow}
             />
           </>
         }

@@ -20,7 +20,7 @@ export function StopSummary({ place, detail, children, ...pressProps }) {
     <Touchable onPress={() => openPlace(place)} style={[layout.row, layout.fill]} {...pressProps}>
       <PlaceCover place={place} style={styles.cover} />
       <View style={layout.fill}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {getLocalizedName(place, language)}
         </Text>
         <Text variant="secondary">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters.js';
 import { IconButton } from '../../../ui/IconButton.js';
 import { ScreenHeader } from '../../../ui/ScreenHeader.js';
+import { Text } from '../../../ui/Text.js';
 import { describeTrip } from '../../tripText.js';
 import { TripMenu } from './TripMenu.js';
 
@@ -14,7 +15,11 @@ export function TripHeader({ trip }) {
   return (
     <ScreenHeader
       title={trip.name}
-      subtitle={describeTrip(trip, { t, format })}
+      subtitle={
+        <Text variant="secondary" numberOfLines={1}>
+          {describeTrip(trip, { t, format })}
+        </Text>
+      }
       onBack={navigation.goBack}
     >
       <IconButton

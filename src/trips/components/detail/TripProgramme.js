@@ -63,7 +63,7 @@ export function TripProgramme({ trip }) {
   const listFooter = (
     <View style={[styles.sections, places.length > 0 && styles.footer]}>
       {places.length === 0 && <EmptyDay trip={trip} />}
-      <TripOfflineCard trip={trip} />
+      {trip.stops.length > 0 && <TripOfflineCard trip={trip} />}
       <NearbySuggestions
         trip={trip}
         dayIndex={dayIndex}

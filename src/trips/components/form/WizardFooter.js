@@ -36,5 +36,5 @@ export function WizardFooter({ isLastStep, onBack, onNext }) {
 }
 
 const styles = StyleSheet.create({
-  back: { minWidth: 104 },
+  back: { alignSelf: 'stretch', minWidth: 104 },
 });
