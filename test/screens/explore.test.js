@@ -72,8 +72,17 @@ describe('list', () => {
 
     await pressButton('Type');
     await pressButton('Lake');
+    await pressButton('Done');
 
     await waitFor(() => expect(listResultNames()).toEqual(['Brume Lake']));
+  });
+
+  test('is hidden from screen readers while a sheet covers it', async () => {
+    await openExplore();
+
+    await pressButton('Type');
+
+    expect(screen.queryByRole('searchbox')).toBeNull();
   });
 
   test('dismisses the keyboard, which would cover a filter sheet', async () => {
@@ -185,10 +194,11 @@ describe('location', () => {
 
   test("names the nearest result's town, whatever the filters", async () => {
     await openExplore({ position: DISTANT_CAVE });
-    await screen.findByText('Near Zéphyrville');
+    await screen.findByRole('button', { name: /^\W*Near Zéphyrville\W*$/ });
 
     await pressButton('Type');
     await pressButton('Beach');
+    await pressButton('Done');
 
     await screen.findByText(NO_PLACES_MESSAGE);
     expect(screen.getByText('Near Zéphyrville')).toBeOnTheScreen();

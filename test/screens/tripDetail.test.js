@@ -157,7 +157,9 @@ describe('with rain on the first day', () => {
     await renderTripDetail([[beach], [museum]], RAINY_TRIP);
     await screen.findByText(/^Rain on \w+\.\sSwap with \w+\?$/);
     await pressButton('Preview');
-    expect(listMarkerLabels()).toContain('Day 1, stop 1: Long beach');
+    expect(
+      screen.getByLabelText('Day 1, stop 1: Long beach', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
 
     await pressButton('Swap the days');
     expect(listStopNames()).toEqual(['Clock museum']);

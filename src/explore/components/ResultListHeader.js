@@ -30,7 +30,7 @@ export function ResultListHeader({ explore, towns }) {
       )}
       {results.places.length > 0 && (
         <SectionTitle
-          title={t(`explore.sortTitles.${filters.sortBy}`)}
+          title={query ? t('explore.matches') : t(`explore.sortTitles.${filters.sortBy}`)}
           detail={totalCount > 0 && t('explore.placeCount', { count: totalCount })}
         />
       )}
