@@ -194,7 +194,8 @@ describe('location', () => {
 
   test("names the nearest result's town, whatever the filters", async () => {
     await openExplore({ position: DISTANT_CAVE });
-    await screen.findByRole('button', { name: /^\W*Near Zéphyrville\W*$/ });
+    const originButton = await screen.findByHintText('Search around another town');
+    await within(originButton).findByText('Near Zéphyrville');
 
     await pressButton('Type');
     await pressButton('Beach');
