@@ -106,6 +106,22 @@ describe('planItinerary', () => {
     expect(days.sort()).toEqual(['east0,east1,east2,east3', 'west0,west1,west2,west3']);
   });
 
+  test('finds a grouping beyond the first one that no single exchange shortens', () => {
+    // Shortening exchanges alone stop at a, c, f, h and b, d, e, g.
+    const candidates = [
+      createPlace('a', 'village', 90, { lat: 45.1, lon: 1.4 }),
+      createPlace('b', 'village', 89, { lat: 45.1, lon: 1.8 }),
+      createPlace('c', 'village', 88, { lat: 45.1, lon: 1.7 }),
+      createPlace('d', 'village', 87, { lat: 45, lon: 1.7 }),
+      createPlace('e', 'village', 86, { lat: 45, lon: 1.2 }),
+      createPlace('f', 'village', 85, { lat: 45.1, lon: 1.6 }),
+      createPlace('g', 'village', 84, { lat: 45, lon: 1.3 }),
+      createPlace('h', 'village', 83, { lat: 45.1, lon: 1.2 }),
+    ];
+    const days = planDays(candidates, [0, 0]).map((placeIds) => placeIds.sort().join());
+    expect(days.sort()).toEqual(['a,e,g,h', 'b,c,d,f']);
+  });
+
   test('prefers the one near the other stops among equally popular places', () => {
     const candidates = [
       ...['a', 'b', 'c'].map((id) => createPlace(id, 'village', 90, { lon: 1.3 })),

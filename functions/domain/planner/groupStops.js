@@ -1,98 +1,152 @@
-import { computeDistanceKm } from '../geo.js';
-import { computeStopScore, isTrail, SCORE_TOLERANCE } from './score.js';
+import { createNodes, measurePathKm, orderByNearestNeighbour } from './dayPath.js';
+import { computeStopScore, SCORE_TOLERANCE } from './score.js';
 
 const MIN_SAVING_KM = 1e-6;
+const FORBIDDEN_LENGTH_KM = Infinity;
 
-/** Wraps each place with its score on every day and its distance to every other place. */
-function createNodes(places, days) {
-  const nodes = places.map((place, index) => ({
-    place,
-    index,
-    isTrail: isTrail(place),
-    scores: days.map((day) => computeStopScore(place, day.weather)),
-    distancesKm: new Float64Array(places.length),
-  }));
-  for (const node of nodes) {
-    for (let index = 0; index < node.index; index++) {
-      const distanceKm = computeDistanceKm(node.place, places[index]);
-      node.distancesKm[index] = distanceKm;
-      nodes[index].distancesKm[node.index] = distanceKm;
-    }
-  }
-  return nodes;
+/** The first round accepts exchanges that add this many times the length of an average day. */
+const INITIAL_TOLERANCE_RATIO = 2;
+
+const ROUNDS_PER_DAY = 4;
+
+/** A round takes time in the square of the day count, so a month gets 1 round and a week all 28. */
+const MAX_ROUNDS_TIMES_SQUARED_DAYS = 1400;
+
+/**
+ * A group is a day, or the reserve of unplanned places, which has no score and no length.
+ * `scores` holds the score of every node in this group, by node index.
+ */
+function createGroup(nodes, scores, origin) {
+  const group = { nodes, scores, origin, isDay: origin !== null, lengthKm: 0 };
+  group.lengthKm = measureGroupKm(group);
+  return group;
+}
+
+function measureGroupKm({ isDay, origin, nodes }) {
+  return isDay ? measurePathKm(origin, nodes) : 0;
 }
 
 /**
- * Returns the distance that `group` saves between all its pairs of stops when `incoming` takes the
- * position `slot`, or -Infinity when the day would then hold two trails.
+ * Returns a quick lower bound on the length of `group` with `incoming` in place of `outgoing`, or
+ * `FORBIDDEN_LENGTH_KM` when the day would then hold two trails.
  */
-function computeSavingKm(group, slot, incoming) {
-  const outgoing = group.nodes[slot];
-  let savingKm = 0;
-  for (let otherSlot = 0; otherSlot < group.nodes.length; otherSlot++) {
-    if (otherSlot === slot) continue;
-    const other = group.nodes[otherSlot];
-    if (incoming.isTrail && other.isTrail) return -Infinity;
-    savingKm += outgoing.distancesKm[other.index] - incoming.distancesKm[other.index];
+function estimateLengthKm({ isDay, nodes }, outgoing, { isTrail, distancesKm }) {
+  if (!isDay) return 0;
+  let lengthKm = 0;
+  for (let slot = 0; slot < nodes.length; slot++) {
+    const node = nodes[slot];
+    if (node === outgoing) continue;
+    if (isTrail && node.isTrail) return FORBIDDEN_LENGTH_KM;
+    if (distancesKm[node.index] > lengthKm) lengthKm = distancesKm[node.index];
   }
-  return savingKm;
+  return lengthKm;
 }
 
-function computeScoreChange(group, slot, incoming) {
-  return incoming.scores[group.dayIndex] - group.nodes[slot].scores[group.dayIndex];
-}
-
-/** Tells whether exchanging two places shortens the days at no loss of score. */
-function shouldExchange(group, slot, otherGroup, otherSlot) {
+/** Exchanges two places if the groups then total less than `limitKm`, and tells whether it did. */
+function tryExchange(group, slot, otherGroup, otherSlot, limitKm) {
   const node = group.nodes[slot];
   const otherNode = otherGroup.nodes[otherSlot];
-  let scoreChange = computeScoreChange(group, slot, otherNode);
-  if (!otherGroup.isReserve) scoreChange += computeScoreChange(otherGroup, otherSlot, node);
-  if (scoreChange < -SCORE_TOLERANCE) return false;
+  let estimateKm = estimateLengthKm(group, node, otherNode);
+  if (estimateKm < limitKm) estimateKm += estimateLengthKm(otherGroup, otherNode, node);
+  if (estimateKm >= limitKm) return false;
 
-  let savingKm = computeSavingKm(group, slot, otherNode);
-  if (!otherGroup.isReserve) savingKm += computeSavingKm(otherGroup, otherSlot, node);
-  return savingKm > MIN_SAVING_KM;
-}
-
-/** Applies every useful exchange between two groups and returns how many there were. */
-function exchangeNodes(group, otherGroup) {
-  let exchangeCount = 0;
-  for (let slot = 0; slot < group.nodes.length; slot++) {
-    for (let otherSlot = 0; otherSlot < otherGroup.nodes.length; otherSlot++) {
-      if (!shouldExchange(group, slot, otherGroup, otherSlot)) continue;
-      const node = group.nodes[slot];
-      group.nodes[slot] = otherGroup.nodes[otherSlot];
-      otherGroup.nodes[otherSlot] = node;
-      exchangeCount++;
-    }
+  group.nodes[slot] = otherNode;
+  otherGroup.nodes[otherSlot] = node;
+  const lengthKm = measureGroupKm(group);
+  const otherLengthKm = measureGroupKm(otherGroup);
+  if (lengthKm + otherLengthKm >= limitKm) {
+    group.nodes[slot] = node;
+    otherGroup.nodes[otherSlot] = otherNode;
+    return false;
   }
-  return exchangeCount;
+  group.lengthKm = lengthKm;
+  otherGroup.lengthKm = otherLengthKm;
+  return true;
 }
 
 /**
- * Brings nearby places into the same day without changing the score or any day's stop count. Stops
- * are exchanged between days, or with the unplanned `reserve` places, until no exchange helps.
- * Returns the places of each day.
+ * Applies each exchange between two groups that keeps the score and adds less than `toleranceKm`.
+ * Tells whether there was one.
  */
-export function groupStops(days, reserve) {
-  const nodes = createNodes([...days.flatMap((day) => day.places), ...reserve], days);
-  const unassigned = [...nodes];
-  const dayGroups = days.map((day, dayIndex) => ({
-    dayIndex,
-    nodes: unassigned.splice(0, day.places.length),
-  }));
-  const groups = [...dayGroups, { isReserve: true, nodes: unassigned }];
-
-  let exchangeCount;
-  do {
-    exchangeCount = 0;
-    for (const group of dayGroups) {
-      for (const otherGroup of groups.slice(group.dayIndex + 1)) {
-        exchangeCount += exchangeNodes(group, otherGroup);
-      }
+function exchangeNodes(group, otherGroup, toleranceKm) {
+  const { nodes, scores } = group;
+  const { nodes: otherNodes, scores: otherScores } = otherGroup;
+  let hasChanged = false;
+  for (let slot = 0; slot < nodes.length; slot++) {
+    for (let otherSlot = 0; otherSlot < otherNodes.length; otherSlot++) {
+      const { index } = nodes[slot];
+      const { index: otherIndex } = otherNodes[otherSlot];
+      const gain =
+        scores[otherIndex] - scores[index] + otherScores[index] - otherScores[otherIndex];
+      if (gain < -SCORE_TOLERANCE) continue;
+      const limitKm = group.lengthKm + otherGroup.lengthKm + toleranceKm - MIN_SAVING_KM;
+      if (tryExchange(group, slot, otherGroup, otherSlot, limitKm)) hasChanged = true;
     }
-  } while (exchangeCount > 0);
+  }
+  return hasChanged;
+}
 
-  return dayGroups.map((group) => group.nodes.map((node) => node.place));
+function perturbGroups(groups, toleranceKm) {
+  for (const [index, group] of groups.entries()) {
+    for (const otherGroup of groups.slice(index + 1)) exchangeNodes(group, otherGroup, toleranceKm);
+  }
+}
+
+/** Exchanges places until no exchange shortens the days, and returns `{ lengthKm, paths }`. */
+function findLocalOptimum(groups) {
+  // Two groups need a comparison only while one of them is pending.
+  const pendingGroups = new Set(groups);
+  for (const group of pendingGroups) {
+    pendingGroups.delete(group);
+    for (const otherGroup of groups.filter(
+      (other) => other !== group && !pendingGroups.has(other),
+    )) {
+      if (exchangeNodes(group, otherGroup, 0)) pendingGroups.add(group).add(otherGroup);
+    }
+  }
+  const dayGroups = groups.filter(({ isDay }) => isDay);
+  return {
+    lengthKm: dayGroups.reduce((sum, { lengthKm }) => sum + lengthKm, 0),
+    paths: dayGroups.map(({ origin, nodes }) => orderByNearestNeighbour(origin, nodes)),
+  };
+}
+
+function countRounds(dayCount) {
+  const maxRoundCount = Math.floor(MAX_ROUNDS_TIMES_SQUARED_DAYS / dayCount ** 2);
+  return Math.min(ROUNDS_PER_DAY * dayCount, maxRoundCount);
+}
+
+/**
+ * Brings nearby places into the same day without changing the score or any day's stop count, and
+ * returns the places of each day in nearest-neighbour order from `destination`.
+ *
+ * This is an iterated local search over exchanges between days, or with the unplanned `reserve`
+ * places. Each round leaves the local optimum through exchanges that lengthen the days, within a
+ * tolerance that falls from round to round. The shortest local optimum wins.
+ */
+export function groupStops(destination, days, reserve) {
+  const places = [...days.flatMap((day) => day.places), ...reserve];
+  const nodes = createNodes([...places, destination]);
+  const origin = nodes.pop();
+  const groups = days.map((day) => {
+    const scores = places.map((place) => computeStopScore(place, day.weather));
+    return createGroup(nodes.splice(0, day.places.length), scores, origin);
+  });
+  groups.push(
+    createGroup(
+      nodes,
+      places.map(() => 0),
+      null,
+    ),
+  );
+
+  let best = findLocalOptimum(groups);
+  const roundCount = countRounds(days.length);
+  for (let round = 0; round < roundCount; round++) {
+    const toleranceRatio = INITIAL_TOLERANCE_RATIO * (1 - round / roundCount);
+    perturbGroups(groups, (toleranceRatio * best.lengthKm) / days.length);
+    const optimum = findLocalOptimum(groups);
+    if (optimum.lengthKm < best.lengthKm - MIN_SAVING_KM) best = optimum;
+  }
+  return best.paths.map((path) => path.map((node) => node.place));
 }
