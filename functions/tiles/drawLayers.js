@@ -5,7 +5,10 @@ import { interpolateWidth, LAYERS } from './style.js';
 
 const CLIP_MIN = -STROKE_MARGIN_POINTS;
 const CLIP_MAX = TILE_POINT_SIZE + STROKE_MARGIN_POINTS;
-const MIN_STEP_POINTS = 1;
+const MIN_STEP_POINTS = 1.5;
+
+// Round caps and joins slow a stroke down, and do not show on a narrower one.
+const MIN_ROUNDED_WIDTH_POINTS = 2.3;
 
 // Path data holds integers, which are much faster to format than fractions.
 const PATH_UNITS_PER_POINT = 16;
@@ -57,9 +60,11 @@ function createPath({ transform, features }) {
 
 function strokePath(context, path, { color, width, extraWidth = 0, dash }, zoom) {
   context.strokeStyle = color;
-  context.lineWidth = interpolateWidth(width, zoom) + interpolateWidth(extraWidth, zoom);
-  context.lineCap = dash ? 'butt' : 'round';
-  context.lineJoin = 'round';
+  const innerWidth = interpolateWidth(width, zoom);
+  const isRounded = innerWidth >= MIN_ROUNDED_WIDTH_POINTS;
+  context.lineWidth = innerWidth + interpolateWidth(extraWidth, zoom);
+  context.lineCap = isRounded && !dash ? 'round' : 'butt';
+  context.lineJoin = isRounded ? 'round' : 'bevel';
   context.setLineDash(dash ?? []);
   context.stroke(path);
 }

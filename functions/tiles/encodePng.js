@@ -6,7 +6,8 @@ const SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const BIT_DEPTH = 8;
 const INDEXED_COLOR_TYPE = 3;
 // On map tiles, run-length matching is four times as fast as the default, for 12% more bytes.
-const DEFLATE_OPTIONS = { strategy: constants.Z_RLE };
+// One output chunk holds a whole tile, which saves a wait for the thread pool per 16 kB.
+const DEFLATE_OPTIONS = { strategy: constants.Z_RLE, chunkSize: 192 * 1024 };
 
 const deflateAsync = promisify(deflate);
 

@@ -1,8 +1,9 @@
-import { formatTileKey, listRangeTiles } from '@embellie/domain/tiles';
+import { formatTileKey, listRangeTiles, parseTileKey } from '@embellie/domain/tiles';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { group } from 'd3-array';
 import simplify from 'simplify-js';
 import { CELL_EXTENT, STROKE_MARGIN_POINTS } from '../../functions/tiles/cell.js';
-import { CELL_LEVELS } from '../../functions/tiles/cellFormat.js';
+import { CELL_LEVELS, DETAIL_LEVEL } from '../../functions/tiles/cellFormat.js';
 import { LABEL_MARGIN_POINTS } from '../../functions/tiles/placeLabels.js';
 import {
   clipLines,
@@ -11,10 +12,13 @@ import {
   computeBoxRange,
   getPointSize,
   getTileBox,
+  joinLines,
   sliceIntoTiles,
+  toPairs,
+  toPoints,
 } from './geometry.js';
 
-const SIMPLIFY_TOLERANCE_POINTS = 0.3;
+const SIMPLIFY_TOLERANCE_POINTS = 0.5;
 
 // `type` is the geometry type of the Mapbox Vector Tile format.
 const LABEL_TYPE = 1;
@@ -29,8 +33,12 @@ function getStrokeMargin(level) {
   return STROKE_MARGIN_POINTS * getPointSize(level.minZoom);
 }
 
+function getSimplifyTolerance(level) {
+  return SIMPLIFY_TOLERANCE_POINTS * getPointSize(level.maxZoom);
+}
+
 function simplifyParts({ shape, parts }, level) {
-  const tolerance = SIMPLIFY_TOLERANCE_POINTS * getPointSize(level.maxZoom);
+  const tolerance = getSimplifyTolerance(level);
   return parts
     .map((part) => simplify(part, tolerance))
     .filter((part) => part.length >= shape.minPointCount);
@@ -42,6 +50,22 @@ function toCellUnits({ x, y }, cellTile) {
     Math.round(x * worldExtent) - cellTile.x * CELL_EXTENT,
     Math.round(y * worldExtent) - cellTile.y * CELL_EXTENT,
   ];
+}
+
+/**
+ * OpenStreetMap cuts a road into many ways, often shorter than a point on an overview. Joined,
+ * they simplify further and draw faster. A record is `[type, tags, geometry]` in cell units.
+ */
+function joinLineRecords(records, level) {
+  const tolerance = getSimplifyTolerance(level) * 2 ** level.zoom * CELL_EXTENT;
+  const isLine = ([type]) => type === LINE.type;
+  const recordsByClass = group(records.filter(isLine), ([, { kind, minZoom }]) => kind + minZoom);
+  const lineRecords = [...recordsByClass.values()].flatMap((classRecords) => {
+    const [[, tags]] = classRecords;
+    const lines = classRecords.flatMap(([, , geometry]) => geometry.map(toPoints));
+    return joinLines(lines).map((line) => [LINE.type, tags, [toPairs(simplify(line, tolerance))]]);
+  });
+  return [...records.filter((record) => !isLine(record)), ...lineRecords];
 }
 
 function encodeCell(records) {
@@ -100,7 +124,9 @@ export function createCellBuilder(spill) {
     const keys = spill.listKeys();
     let byteCount = 0;
     for (const key of keys) {
-      const bytes = encodeCell(spill.read(key));
+      const level = CELL_LEVELS.find(({ zoom }) => zoom === parseTileKey(key).z);
+      const records = spill.read(key);
+      const bytes = encodeCell(level === DETAIL_LEVEL ? records : joinLineRecords(records, level));
       byteCount += bytes.length;
       await writeCell(key, bytes);
     }

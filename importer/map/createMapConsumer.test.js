@@ -55,6 +55,16 @@ describe('ground and roads', () => {
     expect(await map.readColor(ORIGIN, 15)).toBe(expectedColor);
   });
 
+  test('joins the ways of a straight road into one segment in an overview cell', async () => {
+    const map = await buildTestMap(({ addWay }) => {
+      for (const east of [0, 0.01, 0.02]) {
+        addWay([at(east, 0), at(east + 0.01, 0)], { highway: 'motorway' });
+      }
+    });
+    const { features } = await map.readCell(ORIGIN, 8);
+    expect(features.map(({ rings }) => rings)).toEqual([[Array(4).fill(expect.any(Number))]]);
+  });
+
   test('writes cells along a long diagonal road, not over its whole box', async () => {
     const map = await buildTestMap(({ addWay }) => {
       addWay([at(0, 0), at(4, 4)], { highway: 'motorway' });
