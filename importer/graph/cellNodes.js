@@ -47,7 +47,7 @@ function isRoundaboutExit(carArcs) {
   );
 }
 
-function listUsableArcs(arcs, mode) {
+export function listUsableArcs(arcs, mode) {
   return arcs.filter(({ edge }) => edge[mode].costs.some((cost) => cost > 0));
 }
 

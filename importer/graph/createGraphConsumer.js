@@ -1,6 +1,8 @@
 import { getCellKey, LEVELS, LOCAL_LEVEL } from '@embellie/domain/routing/cellGrid';
+import { CAR_MODE, FOOT_MODE } from '@embellie/domain/routing/travelModes';
 import { collectNodes, computeNodeFlags, getNodeKey } from './cellNodes.js';
 import { contractEdges } from './contractEdges.js';
+import { markDeadEnds } from './deadEnds.js';
 import { encodeCell, listEdges } from './encodeCell.js';
 import { promoteFerryAccess } from './ferryAccess.js';
 import { measureEdge } from './measureEdge.js';
@@ -61,6 +63,8 @@ export function createGraphConsumer({ sampleElevation, createSpill, writeCell })
       for (const node of nodesByKey.values()) {
         if (node.isInner) node.flags = computeNodeFlags(node);
       }
+      markDeadEnds(nodesByKey, CAR_MODE);
+      markDeadEnds(nodesByKey, FOOT_MODE);
       promoteFerryAccess(nodesByKey);
     } else {
       contractEdges(nodesByKey);

@@ -15,6 +15,9 @@ export const NODE_FLAGS = {
   carJunction: 4,
   roundaboutExit: 8,
   turnRestriction: 16,
+  // The node is in a small part of the network that one edge joins to the rest.
+  carDeadEnd: 32,
+  footDeadEnd: 64,
 };
 
 export const EDGE_FLAGS = {

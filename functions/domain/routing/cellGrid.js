@@ -17,6 +17,9 @@ export const LEVELS = [
 /** The builder splits longer ways, so every point of a local edge is this near to its nodes. */
 export const MAX_LOCAL_EDGE_LENGTH_M = 1000;
 
+/** The builder marks a dead end only if no two of its nodes are farther apart than this. */
+export const MAX_DEAD_END_SPAN_M = 800;
+
 function getColumn(level, lon) {
   return Math.floor(toMicrodegrees(lon + 180) / LEVELS[level].cellSizeMicrodegrees);
 }

@@ -10,7 +10,13 @@ import {
 } from './arcs.js';
 import { NODE_FLAGS } from './cellFormat.js';
 import { OUTSIDE_AREA, SearchArea } from './searchArea.js';
-import { FORBIDDEN_TURN, getTurnCost, listRestrictedArcs, U_TURN_COST } from './turnRules.js';
+import {
+  countUTurnArcs,
+  FORBIDDEN_TURN,
+  getTurnCost,
+  listRestrictedArcs,
+  U_TURN_COST,
+} from './turnRules.js';
 
 const UNVISITED = 0;
 
@@ -19,7 +25,8 @@ const UNVISITED = 0;
  * `level` is the one on which the path continues, which `pushLabel` sets.
  */
 function createLabel(state, arc, cost, parent, start, end) {
-  return { state, cell: state.cell, arc, cost, parent, start, end, level: OUTSIDE_AREA };
+  const { cell } = state;
+  return { state, cell, arc, cost, parent, start, end, level: OUTSIDE_AREA, uTurnArcCount: 0 };
 }
 
 function isAgainstHeading(snap, arc, headingDegrees) {
@@ -67,16 +74,17 @@ class PathSearch {
   }
 
   /** With turn rules, paths compete per arc, since the arc of arrival decides the turns. */
-  getSlot(cell, arc) {
-    return this.mode.hasTurnRules ? arc : cell.arcHeads[arc];
+  getSlot(arc, node) {
+    return this.mode.hasTurnRules ? arc : node;
   }
 
-  pushLabel(label) {
-    const { cell, arc, cost } = label;
+  /** Queues `label`, which ends at `node`, unless the search does not continue from there. */
+  pushLabel(label, node) {
+    const { cell, cost } = label;
     const { area } = this;
-    const node = cell.arcHeads[arc];
     const destinationDistanceM = area.measureDistanceM(cell, node, area.destination);
     label.level = area.selectLevel(cell, node, destinationDistanceM);
+    if (label.level === OUTSIDE_AREA) return;
     this.queue.push(label, cost + destinationDistanceM * area.minCostPerMetre);
   }
 
@@ -99,23 +107,27 @@ class PathSearch {
       const entryCost = mustTurn ? U_TURN_COST : 0;
       const cost = entryCost + Math.round(state.costs[arc] * (1 - getArcFraction(arc, start)));
       this.pushArrivals(state, arc, entryCost, null, start);
-      this.pushLabel(createLabel(state, arc, cost, null, start, null));
+      this.pushLabel(createLabel(state, arc, cost, null, start, null), start.cell.arcHeads[arc]);
     }
   }
 
-  isSuperseded({ state, cell, arc, cost, parent }) {
-    return parent !== null && cost > state.bestCosts[this.getSlot(cell, arc)];
+  isSuperseded({ state, arc, cost, parent }, node) {
+    return parent !== null && cost > state.bestCosts[this.getSlot(arc, node)];
   }
 
-  relaxArc(state, label, arc, entryCost) {
+  relaxArc(state, label, arc, entryCost, uTurnArcCount) {
     const { cell, costs, bestCosts, destinationEdges } = state;
     if (destinationEdges[getEdge(arc)] === 1) this.pushArrivals(state, arc, entryCost, label, null);
     const cost = entryCost + costs[arc];
-    const slot = this.getSlot(cell, arc);
-    if (bestCosts[slot] !== UNVISITED && bestCosts[slot] <= cost) return;
-    if (cell.nodeFlags[cell.arcHeads[arc]] & this.mode.blockedFlag) return;
+    const node = cell.arcHeads[arc];
+    const slot = this.getSlot(arc, node);
+    const bestCost = bestCosts[slot];
+    if (bestCost !== UNVISITED && bestCost <= cost) return;
+    if (cell.nodeFlags[node] & this.mode.blockedFlag) return;
     bestCosts[slot] = cost;
-    this.pushLabel(createLabel(state, arc, cost, label, null, null));
+    const nextLabel = createLabel(state, arc, cost, label, null, null);
+    nextLabel.uTurnArcCount = uTurnArcCount;
+    this.pushLabel(nextLabel, node);
   }
 
   /** Returns the arcs that restrictions forbid at `node`, or null at the many nodes without any. */
@@ -134,13 +146,15 @@ class PathSearch {
     if (flags & blockedFlag) return;
     const backBearing = label.cell.arcBearings[getOppositeArc(label.arc)];
     const restrictedArcs = this.findRestrictedArcs(label, cell, node);
+    const uTurnArcCount = countUTurnArcs(label, flags);
     const endIndex = nodeArcOffsets[node + 1];
     for (let index = nodeArcOffsets[node]; index < endIndex; index += 1) {
       const arc = nodeArcs[index];
       if (costs[arc] === 0 || edgeLevels[getEdge(arc)] < minLevel) continue;
       if (restrictedArcs?.includes(arc)) continue;
       const turnCost = hasTurnRules ? getTurnCost(label, flags, arcBearings[arc] - backBearing) : 0;
-      if (turnCost !== FORBIDDEN_TURN) this.relaxArc(state, label, arc, label.cost + turnCost);
+      if (turnCost !== FORBIDDEN_TURN)
+        this.relaxArc(state, label, arc, label.cost + turnCost, uTurnArcCount);
     }
   }
 
@@ -148,8 +162,8 @@ class PathSearch {
    * Expands a label whose end node belongs to another cell or level. Upper levels omit the nodes
    * between their junctions, so the path stays on a lower level until it meets one.
    */
-  async expandAcrossCells(graph, label, level) {
-    const { cell, arc } = label;
+  async expandAcrossCells(graph, label) {
+    const { cell, arc, level } = label;
     for (let cellLevel = level; cellLevel >= Math.min(level, cell.level); cellLevel -= 1) {
       const location = await graph.locateNode(cellLevel, cell, cell.arcHeads[arc]);
       if (location) {
@@ -162,14 +176,14 @@ class PathSearch {
     while (this.queue.length > 0) {
       const label = this.queue.pop();
       if (label.end !== null) return label;
-      if (this.isSuperseded(label)) continue;
-      if (graph.countStep()) await graph.yieldControl();
       const { cell, level } = label;
       const node = cell.arcHeads[label.arc];
+      if (this.isSuperseded(label, node)) continue;
+      if (graph.countStep()) await graph.yieldControl();
       if (level === cell.level && node < cell.innerNodeCount) {
         this.expandNode(label, label.state, node, level);
-      } else if (level !== OUTSIDE_AREA) {
-        await this.expandAcrossCells(graph, label, level);
+      } else {
+        await this.expandAcrossCells(graph, label);
       }
     }
     return null;

@@ -2,7 +2,6 @@ import {
   BEARING_UNITS,
   computeTurnAngle,
   getOppositeArc,
-  getTailNode,
   listOutgoingArcs,
   readArcCoordinates,
   U_TURN_ANGLE,
@@ -38,15 +37,13 @@ export function measureTurn(arrival, departure) {
   );
 }
 
-/** Returns whether the path up to `label` just passed a restriction: the only use of a U-turn. */
-function followsRestriction(label) {
-  let current = label;
-  for (let count = 0; count < MAX_ARCS_BEFORE_U_TURN && current !== null; count += 1) {
-    const { cell, arc } = current;
-    if (cell.nodeFlags[getTailNode(cell, arc)] & NODE_FLAGS.turnRestriction) return true;
-    current = current.parent;
-  }
-  return false;
+/**
+ * Returns the `uTurnArcCount` of the labels that extend `label` from a node with `nodeFlags`: for
+ * how many more arcs a U-turn is allowed. Its only use is to get around a restriction.
+ */
+export function countUTurnArcs(label, nodeFlags) {
+  if (nodeFlags & NODE_FLAGS.turnRestriction) return MAX_ARCS_BEFORE_U_TURN;
+  return label.uTurnArcCount > 0 ? label.uTurnArcCount - 1 : 0;
 }
 
 /** Returns whether the path up to `label` ends with the coordinates `approach`. */
@@ -89,6 +86,6 @@ export function listRestrictedArcs(label, cell, node) {
 export function getTurnCost(label, nodeFlags, bearingDifference) {
   const isUTurn = bearingDifference === 0;
   if ((nodeFlags & NODE_FLAGS.carJunction) === 0) return isUTurn ? FORBIDDEN_TURN : 0;
-  if (isUTurn && !followsRestriction(label)) return FORBIDDEN_TURN;
+  if (isUTurn && label.uTurnArcCount === 0) return FORBIDDEN_TURN;
   return JUNCTION_TURN_COSTS[bearingDifference & (BEARING_UNITS - 1)];
 }
