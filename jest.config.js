@@ -46,7 +46,7 @@ function createScreenProject(platform, fileNames) {
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/test/screens/${fileNames}.test.js`, '<rootDir>/src/**/[A-Z]*.test.js'],
     testEnvironment: '<rootDir>/test/support/ScreenEnvironment.cjs',
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/test/support/resolveScreenModule.cjs',
     setupFiles: [SELECT_BACKEND_PATH, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
     transform: {

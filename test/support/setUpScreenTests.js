@@ -11,7 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// The first call to a function starts its emulator worker, which takes seconds on a slow machine.
+// The first call to a function loads its libraries, which takes seconds on a slow machine.
 configure({ asyncUtilTimeout: 30_000 });
 
 // Responses from the real emulators update the screens at any time, which `act` cannot wrap.
