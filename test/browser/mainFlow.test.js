@@ -18,8 +18,6 @@ const DRAG_HOLD_MS = 500;
 
 const startPreview = setUpBrowser();
 
-// On a busy machine, starting a function's worker can outlast the app's request timeout.
-
 async function signUp({ fillField, pressButton }) {
   await pressButton(/Create an account/);
   await fillField('Name', 'Test account');

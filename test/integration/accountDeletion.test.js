@@ -19,13 +19,13 @@ import {
   castVote,
   confirmDanger,
   createContributor,
-  readStored,
   reportContent,
   seedDangerReport,
   seedPhoto,
   seedReview,
   submitPlace,
 } from '../support/community.js';
+import { readStored } from '../support/readStored.js';
 import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
 const context = setUpIsolatedDatabase();

@@ -5,7 +5,8 @@ import {
 } from '../../functions/community/dangerExpiry.js';
 import { handleEvent as processDangerReport } from '../../functions/community/processDangerReport.js';
 import { waitUntil } from '../support/backend.js';
-import { confirmDanger, readStored, seedDangerReport } from '../support/community.js';
+import { confirmDanger, seedDangerReport } from '../support/community.js';
+import { readStored } from '../support/readStored.js';
 import { captureChange, setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
 const context = setUpIsolatedDatabase();

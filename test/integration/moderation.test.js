@@ -10,13 +10,8 @@ import {
   getDatabase,
   waitUntil,
 } from '../support/backend.js';
-import {
-  createContributor,
-  readStored,
-  reportContent,
-  seedPhoto,
-  seedReview,
-} from '../support/community.js';
+import { createContributor, reportContent, seedPhoto, seedReview } from '../support/community.js';
+import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 
 const COMMAND_PATH = fileURLToPath(new URL('../../importer/moderator.js', import.meta.url));

@@ -10,14 +10,9 @@ import {
   runScheduledFunction,
   waitUntil,
 } from '../support/backend.js';
-import {
-  castVote,
-  createContributor,
-  createTestImage,
-  readStored,
-  seedPhoto,
-} from '../support/community.js';
+import { castVote, createContributor, createTestImage, seedPhoto } from '../support/community.js';
 import { createGeotaggedImage, HEIC_HEADER, listMetadataSegments } from '../support/photoFiles.js';
+import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 
 const LAKE = { name: 'Lac des photos', category: 'lake', lat: -31, lon: 121 };

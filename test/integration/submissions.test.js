@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { setAiOutcome } from '../support/aiCheck.js';
 import { callFunction, createUser, getDatabase, waitUntil } from '../support/backend.js';
-import { createContributor, readStored, reportContent, submitPlace } from '../support/community.js';
+import { createContributor, reportContent, submitPlace } from '../support/community.js';
+import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 
 let author;

@@ -1,26 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import account from '../../src/i18n/en/account.json';
-import { readDocument } from '../../src/services/readFirestore.js';
 import { createTestServices } from '../support/createTestServices.js';
-import { setOnline } from '../support/exploreArea.js';
 import {
   createTestEmail,
+  fillField,
   openTab,
   pressButton,
   renderApp,
   restartApp,
+  setOnline,
   signUpTestUser,
   TEST_PASSWORD,
 } from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
 import { createTripFixture } from '../support/tripFixtures.js';
 import { renderTripDetail, renderTripsTab } from '../support/tripScreens.js';
-
-const fillField = async (label, text) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-};
 
 async function openProfile(services) {
   await renderApp(services);
@@ -55,8 +51,8 @@ test('creates the user document for a new account', async () => {
   await screen.findByRole('button', { name: 'Sign out' });
 
   const path = `users/${services.firebase.auth.currentUser.uid}`;
-  const user = await waitFor(() => readDocument(services, path));
-  expect(user).toMatchObject({ displayName: 'Test account', language: 'en', role: 'user' });
+  const expectedUser = { displayName: 'Test account', language: 'en', role: 'user' };
+  await waitFor(async () => expect(await readStored(path)).toMatchObject(expectedUser));
 });
 
 test('signs in with an address typed in capitals and followed by a space', async () => {
@@ -182,6 +178,6 @@ describe('signing out with an unsent change', () => {
 
     await switchAccount(services, services.firebase.auth.currentUser.email);
 
-    await waitFor(() => expect(readDocument(services, abbeyPath)).rejects.toThrow());
+    await waitFor(async () => expect(await readStored(abbeyPath)).toBeUndefined());
   });
 });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { getDatabase } from '../../functions/shared/firestore.js';
-import { readStored, seedReview } from '../support/community.js';
+import { seedReview } from '../support/community.js';
 import {
-  fillField,
   PLATFORM_LON_OFFSET,
   pressControl,
   renderAsContributor,
 } from '../support/communityScreens.js';
-import { pressButton } from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
+import { fillField, pressButton } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 
 async function openDeletion() {

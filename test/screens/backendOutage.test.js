@@ -5,24 +5,30 @@ import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocat
 import { createContributor, createTestImage, seedPhoto } from '../support/community.js';
 import {
   addPlatformSuffix,
-  fillField,
   listOwnDocuments,
-  openPlace,
   openProfileRow,
   PLATFORM_LON_OFFSET,
   pressCardButton,
   pressControl,
   renderAsContributor,
+  submitUnsurePlace,
 } from '../support/communityScreens.js';
 import { createTestServices } from '../support/createTestServices.js';
-import { openTab, pressButton, renderApp } from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
+import { fillField, openPlace, openTab, pressButton, renderApp } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { startBackendProxy } from '../support/startBackendProxy.js';
 import { createNorthwardSegment } from '../support/tracks.js';
-import { renderTripDetail } from '../support/tripScreens.js';
+import {
+  chooseDestinationAndDates,
+  getDate,
+  renderTripDetail,
+  renderTripsTab,
+} from '../support/tripScreens.js';
 
 const POSITION = { lat: 53.2, lon: 12 + PLATFORM_LON_OFFSET };
+const TOWN = { name: addPlatformSuffix('Funkstille'), ...POSITION };
 const NO_CONNECTION_MESSAGE = 'This needs a connection. Check yours and try again.';
 
 let backend;
@@ -36,16 +42,16 @@ beforeAll(async () => {
     { name: addPlatformSuffix('Burg Ausfall'), category: 'castle', ...POSITION },
     { name: addPlatformSuffix('Haus der Stimmen'), category: 'museum', ...POSITION },
   ];
-  [castle, museum] = (await seedCatalogue({ places })).places;
+  [castle, museum] = (await seedCatalogue({ places, towns: [TOWN] })).places;
 });
 beforeEach(async () => {
   backend = await startBackendProxy();
 });
 afterEach(() => backend.close());
 
-async function renderContributor() {
+async function renderContributor(user) {
   const location = createSimulatedLocation({ position: POSITION });
-  const session = await renderAsContributor({ ports: backend.ports, location });
+  const session = await renderAsContributor({ ports: backend.ports, location, user });
   session.services.picker.image = await createTestImage();
   return session;
 }
@@ -68,6 +74,18 @@ function expectOwnDocuments(collectionName, user, expectedDocuments) {
 }
 
 describe('a write that needs no retry by the user', () => {
+  test('creates a trip', async () => {
+    const services = await renderTripsTab({
+      services: createTestServices({ ports: backend.ports }),
+    });
+    await chooseDestinationAndDates(TOWN, getDate(1), getDate(2));
+    await pressButton('Continue with 2 days');
+    await interrupt(() => pressButton('Plan my trip'));
+    await expectOwnDocuments('trips', services.firebase.auth.currentUser, [
+      { destName: TOWN.name },
+    ]);
+  });
+
   test('removes a trip stop', async () => {
     const user = await renderTrip();
     await interrupt(() => pressButton('Remove Port'));
@@ -115,11 +133,13 @@ describe('a write that needs no retry by the user', () => {
 });
 
 describe('a form that keeps its content for a retry', () => {
-  async function failThenRetry(buttonName, retryButtonName = buttonName) {
-    await backend.stopDuring(() => pressButton(buttonName));
+  const pressRetry = () => pressButton('Retry');
+
+  async function failThenRetry(send, retry = send) {
+    await backend.stopDuring(send);
     await screen.findByText(NO_CONNECTION_MESSAGE);
     backend.restart();
-    await pressButton(retryButtonName);
+    await retry();
   }
 
   test('signs in', async () => {
@@ -129,7 +149,7 @@ describe('a form that keeps its content for a retry', () => {
     await pressButton('Sign in');
     await fillField('Email', email);
     await fillField('Password', password);
-    await failThenRetry('Sign in');
+    await failThenRetry(() => pressButton('Sign in'));
     expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   });
 
@@ -138,7 +158,7 @@ describe('a form that keeps its content for a retry', () => {
     await openPlace(services, castle.id);
     await pressButton('Add photo');
     await pressButton('Library');
-    await failThenRetry('Send', 'Retry');
+    await failThenRetry(() => pressButton('Send'), pressRetry);
     await expectOwnDocuments('photos', user, [{ placeId: castle.id }]);
   });
 
@@ -149,7 +169,19 @@ describe('a form that keeps its content for a retry', () => {
     await pressButton('Lake');
     await pressButton('Library');
     await pressControl('checkbox', 'I agree to this check');
-    await failThenRetry('Submit', 'Retry');
+    await failThenRetry(() => pressButton('Submit'), pressRetry);
     await expectOwnDocuments('submissions', user, [{ name: 'Stiller Teich' }]);
+  });
+
+  test('publishes a place from the moderation queue', async () => {
+    const name = addPlatformSuffix('Blaue Grotte');
+    const placeId = await submitUnsurePlace({ name, category: 'cave', ...POSITION });
+    await renderContributor(await createContributor({ isModerator: true }));
+    await openProfileRow('Moderation queue');
+    await screen.findByText(name);
+    await failThenRetry(() => pressCardButton(name, 'Publish'));
+    await waitFor(async () =>
+      expect(await readStored(`places/${placeId}`)).toMatchObject({ status: 'published' }),
+    );
   });
 });

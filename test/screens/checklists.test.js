@@ -1,7 +1,15 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { readDocument } from '../../src/services/readFirestore.js';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices.js';
-import { openTab, pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import {
+  fillField,
+  openPlace,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { createStopPlace } from '../support/tripFixtures.js';
 import {
@@ -35,11 +43,6 @@ async function reopenTripChecklist({ services, trip }) {
   await pressButton('Checklist');
 }
 
-async function openPlace(services, placeId) {
-  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
-  await screen.findByLabelText('Checklist');
-}
-
 async function seedBeach() {
   const beach = { name: 'Cramond Beach', category: 'beach', lat: 55.98, lon: -3.3 };
   return (await seedCatalogue({ places: [beach] })).places[0];
@@ -54,14 +57,14 @@ test('suggests a rain jacket with the rain and its day', async () => {
 
 test('sends a tick made offline when the connection returns', async () => {
   const { services, trip } = await openTripChecklist();
-  act(() => services.connectivity.setOnline(false));
+  await setOnline(services, false);
   await userEvent.press(await findCheckbox('Swimsuit and towel'));
   await reopenTripChecklist({ services, trip });
 
-  act(() => services.connectivity.setOnline(true));
+  await setOnline(services, true);
 
   const path = `checklistItems/${services.firebase.auth.currentUser.uid}_trip_${trip.id}_swimsuit`;
-  expect(await waitFor(() => readDocument(services, path))).toMatchObject({ checked: true });
+  await waitFor(async () => expect(await readStored(path)).toMatchObject({ checked: true }));
 });
 
 describe('a tick with 100 trips of 30 days stored', () => {
@@ -69,7 +72,7 @@ describe('a tick with 100 trips of 30 days stored', () => {
     const opened = await renderFirstOfManyTrips();
     await pressButton('Checklist');
     for (const label of ['Kite', 'Tent']) {
-      await act(async () => fireEvent.changeText(screen.getByLabelText('Add an item'), label));
+      await fillField('Add an item', label);
       await pressButton('Add');
     }
     return opened;

@@ -8,24 +8,22 @@ import {
   castVote,
   createContributor,
   createTestImage,
-  readStored,
   seedBlock,
   seedPhoto,
   seedReview,
 } from '../support/community.js';
 import {
-  fillField,
   listOwnDocuments,
   addPlatformSuffix,
   PLATFORM_LON_OFFSET,
-  openPlace,
   openProfileRow,
   pressControl,
   pressCardButton,
   renderAsContributor,
   setConnected,
 } from '../support/communityScreens.js';
-import { pressButton, restartApp } from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
+import { fillField, openPlace, pressButton, restartApp } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { renderTripDetail } from '../support/tripScreens.js';
 

@@ -3,17 +3,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { readTrailDangers } from '../../src/community/services/readTrailDangers.js';
 import { createStoredCopies } from '../../src/store/createStoredCopies.js';
-import { createContributor, readStored, seedDangerReport } from '../support/community.js';
+import { createContributor, seedDangerReport } from '../support/community.js';
 import {
   listOwnDocuments,
   addPlatformSuffix,
   PLATFORM_LON_OFFSET,
-  openPlace,
   renderAsContributor,
   setConnected,
 } from '../support/communityScreens.js';
 import { createTestServices } from '../support/createTestServices.js';
-import { pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
+import { openPlace, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { createNorthwardSegment } from '../support/tracks.js';
 import { createTripFixture } from '../support/tripFixtures.js';

@@ -3,9 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { listTravelFixes } from '../../dev/standIns/listTravelFixes.js';
-import { callFunction } from '../../src/services/callFunction.js';
 import { createTestServices } from '../support/createTestServices.js';
-import { pressButton, renderApp } from '../support/renderApp.js';
+import { openPlace, pressButton, renderApp, setOnline } from '../support/renderApp.js';
 import { seedRoads } from '../support/routing/seedRoads.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { seedTrail } from '../support/seedTrail.js';
@@ -13,7 +12,6 @@ import { createNorthwardSegment } from '../support/tracks.js';
 import { renderTripDetail } from '../support/tripScreens.js';
 
 const FIX_STEP_M = 40;
-const WORKER_START_TIMEOUT_MS = 60_000;
 const TRAIL_START = { lat: 40.5, lon: -6.3 };
 
 let positions;
@@ -44,25 +42,18 @@ beforeAll(async () => {
     { name: 'Tour du Péage', category: 'monument', ...positions.A },
   ];
   [castle, tower] = (await seedCatalogue({ places })).places;
-
-  // The preview sends two requests at once. Starting their workers can outlast the app's timeout.
-  const request = { origin: positions.A, destination: positions.D, travelMode: 'car' };
-  const startWorker = () =>
-    callFunction(createTestServices(), 'findRoute', request, WORKER_START_TIMEOUT_MS);
-  await Promise.all([startWorker(), startWorker()]);
 });
 
-async function openPlace(placeId, locationOptions) {
+async function renderPlace(placeId, locationOptions) {
   const location = createSimulatedLocation({ position: positions.A, ...locationOptions });
   const services = createTestServices({ location });
   await renderApp(services);
-  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
-  await screen.findByRole('button', { name: 'Directions' });
+  await openPlace(services, placeId);
   return services;
 }
 
 async function openDirections(locationOptions) {
-  const services = await openPlace(castle.id, locationOptions);
+  const services = await renderPlace(castle.id, locationOptions);
   await pressButton('Directions');
   return services;
 }
@@ -114,7 +105,7 @@ describe('the preview', () => {
   });
 
   test('watches the position again after a visit to Settings', async () => {
-    const services = await openPlace(castle.id);
+    const services = await renderPlace(castle.id);
     jest.spyOn(services.location, 'watchPosition').mockImplementationOnce((_, onError) => {
       onError(new Error('Location services are off'));
       return () => {};
@@ -195,13 +186,13 @@ describe('guidance', () => {
   });
 
   test('gives a compass bearing offline, then a route on reconnection', async () => {
-    const services = await openPlace(castle.id);
-    act(() => services.connectivity.setOnline(false));
+    const services = await renderPlace(castle.id);
+    await setOnline(services, false);
     await pressButton('Directions');
     await pressButton('Follow the compass');
     expect(await screen.findByText('Head south-east · 119°')).toBeOnTheScreen();
 
-    act(() => services.connectivity.setOnline(true));
+    await setOnline(services, true);
 
     expect(await screen.findByText('Turn right onto')).toBeOnTheScreen();
   });
@@ -214,7 +205,7 @@ describe('following an out-and-back trail', () => {
   async function startTrail() {
     const segments = [[...outward, ...outward.toReversed().slice(1)]];
     const placeId = await seedTrail({ name: 'Pic du Guet', segments });
-    const services = await openPlace(placeId, { position: TRAIL_START });
+    const services = await renderPlace(placeId, { position: TRAIL_START });
     await pressButton(/View the trail/);
     await pressButton('Follow the trail');
     await screen.findByText('to the finish');

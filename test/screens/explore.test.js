@@ -11,9 +11,8 @@ import {
   openExplore,
   openMap,
   seedExploreArea,
-  setOnline,
 } from '../support/exploreArea.js';
-import { pressButton, restartApp } from '../support/renderApp.js';
+import { pressButton, restartApp, setOnline } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { setWeather } from '../support/weather.js';
 

@@ -1,14 +1,14 @@
 import { addCalendarDays, parseCalendarDate } from '@embellie/domain/calendar';
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices.js';
-import { openTab, pressButton, restartApp } from '../support/renderApp.js';
+import { openTab, pressButton, restartApp, setOnline } from '../support/renderApp.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { setTimeZone } from '../support/timeZone.js';
 import {
+  chooseDestinationAndDates,
   getDate,
   listMarkerLabels,
   listStopNames,
-  pressCalendarDate,
   renderTripsTab,
 } from '../support/tripScreens.js';
 import { setWeather } from '../support/weather.js';
@@ -45,15 +45,6 @@ beforeAll(async () => {
   });
   await setWeather(TOWN, { everyDay: { tMax: 21, precipMm: 0 } });
 });
-
-async function chooseDestinationAndDates(town, startDate, endDate) {
-  await pressButton('New trip');
-  const searchField = await screen.findByPlaceholderText('Search for a town');
-  await act(async () => fireEvent.changeText(searchField, town.name));
-  await userEvent.press(await screen.findByText(town.name));
-  await pressCalendarDate(startDate);
-  await pressCalendarDate(endDate);
-}
 
 async function planTwoDays(town, startDate) {
   await chooseDestinationAndDates(town, startDate, addCalendarDays(startDate, 1));
@@ -163,12 +154,12 @@ test('a destination without places offers a wider radius, which plans the trip',
 test('a trip saved offline can be planned once the connection returns', async () => {
   const services = await renderTripsTab();
   await chooseDestinationAndDates(REMOTE_TOWN, getDate(1), getDate(2));
-  await act(async () => services.connectivity.setOnline(false));
+  await setOnline(services, false);
   await pressButton('Continue with 2 days');
   await pressButton('Plan my trip');
   await screen.findByText('No programme yet');
 
-  await act(async () => services.connectivity.setOnline(true));
+  await setOnline(services, true);
   await pressButton('Plan my days');
 
   await waitFor(() => expect(listStopNames()).toEqual(['Remote castle']));

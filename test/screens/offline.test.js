@@ -13,8 +13,15 @@ import { createContributor, seedDangerReport, seedPhoto } from '../support/commu
 import { createFakeFiles } from '../support/createFakeFiles.js';
 import { createMemoryStorage } from '../support/createMemoryStorage.js';
 import { createTestServices } from '../support/createTestServices.js';
-import { findPlace, setOnline } from '../support/exploreArea.js';
-import { openTab, pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import { findPlace } from '../support/exploreArea.js';
+import {
+  openPlace,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../support/renderApp.js';
 import { seedOfflineArea } from '../support/seedOfflineArea.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { createNorthwardSegment } from '../support/tracks.js';
@@ -65,10 +72,6 @@ async function typeSearch(text) {
   const field = await screen.findByRole('searchbox');
   await act(async () => fireEvent(field, 'focus'));
   await act(async () => fireEvent.changeText(field, text));
-}
-
-function openPlace(services, placeId) {
-  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
 }
 
 beforeAll(async () => {
@@ -160,7 +163,7 @@ describe('in airplane mode with a downloaded area', () => {
   });
 
   test('a trail opens with its dangers and their age', async () => {
-    openPlace(await startInAirplaneMode(), trailId);
+    await openPlace(await startInAirplaneMode(), trailId);
 
     await pressButton(/View the trail/);
 
@@ -172,7 +175,7 @@ describe('in airplane mode with a downloaded area', () => {
   test('guidance recalculates after a wrong turn', async () => {
     const services = await startInAirplaneMode();
     const { A, B } = area.positions;
-    openPlace(services, area.beach.id);
+    await openPlace(services, area.beach.id);
     await pressButton('Directions');
     await pressButton('Start');
     await screen.findByText('Map saved for offline use');

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFakeMap } from '../support/createFakeMap.js';
@@ -8,10 +8,9 @@ import {
   openExplore,
   openMap,
   seedExploreArea,
-  setOnline,
 } from '../support/exploreArea.js';
 import { findEnglishTexts } from '../support/findEnglishTexts.js';
-import { openTab, pressButton, restartApp } from '../support/renderApp.js';
+import { openLink, openTab, pressButton, restartApp, setOnline } from '../support/renderApp.js';
 import { simulateAndroidBack } from '../support/simulateAndroidBack.js';
 
 const HOUR_MS = 3_600_000;
@@ -70,7 +69,7 @@ test('shows the stored forecast with its age when offline', async () => {
 
   await setOnline(services, false);
   await restartApp({ ...services, clock: { now: () => Date.now() + 5 * HOUR_MS } });
-  await act(async () => services.linking.receiveUrl(`embellie://place/${castleId}`));
+  await openLink(services, `embellie://place/${castleId}`);
 
   expect(await screen.findByText('Weather updated 5 h ago')).toBeVisible();
 });
@@ -86,18 +85,18 @@ test('says that the weather is unavailable offline without a stored forecast', a
 });
 
 test('says when a linked place no longer exists', async () => {
-  const { linking } = await openExplore();
+  const services = await openExplore();
 
-  await act(async () => linking.receiveUrl('embellie://place/removed'));
+  await openLink(services, 'embellie://place/removed');
 
   expect(await screen.findByText('This place is no longer available.')).toBeVisible();
 });
 
 test('opens the place of a deep link from another tab, with Explore behind it', async () => {
-  const { linking } = await openExplore();
+  const services = await openExplore();
   await openTab('Profile');
 
-  await act(async () => linking.receiveUrl(`embellie://place/${castleId}?from=share`));
+  await openLink(services, `embellie://place/${castleId}?from=share`);
 
   expect(await screen.findByText('A keep above the river.')).toBeVisible();
   await pressButton('Back');

@@ -2,7 +2,7 @@ import { parseGpx } from '@embellie/domain/gpx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestServices } from '../support/createTestServices.js';
-import { pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import { openPlace, pressButton, renderApp, restartApp, setOnline } from '../support/renderApp.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { createNorthwardSegment } from '../support/tracks.js';
 
@@ -22,15 +22,15 @@ const RIDGE = {
   ],
 };
 
-async function openPlace(services, placeId) {
-  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
+async function openTrailPlace(services, placeId) {
+  await openPlace(services, placeId);
   await screen.findByText('View the trail');
 }
 
 async function openTrailDetail(trail, services = createTestServices()) {
   const placeId = await seedTrail(trail);
   await renderApp(services);
-  await openPlace(services, placeId);
+  await openTrailPlace(services, placeId);
   await pressButton(/View the trail/);
   await screen.findByRole('button', { name: 'Export GPX' });
   return { services, placeId };
@@ -113,10 +113,10 @@ test('a trail with a gap and no elevation shows separate lines, no profile and n
 
 test('a trail seen once opens offline after a restart', async () => {
   const { services, placeId } = await openTrailDetail(RIDGE);
-  act(() => services.connectivity.setOnline(false));
+  await setOnline(services, false);
   await restartApp(services);
 
-  await openPlace(services, placeId);
+  await openTrailPlace(services, placeId);
   await pressButton(/View the trail/);
 
   expect(await screen.findByLabelText('Surface: Dirt 70%, Paved 30%')).toBeOnTheScreen();

@@ -1,6 +1,13 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { readDocument } from '../../src/services/readFirestore.js';
-import { openTab, pressButton, pressInstantly, restartApp } from '../support/renderApp.js';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressInstantly,
+  restartApp,
+  setOnline,
+} from '../support/renderApp.js';
+import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { createStopPlace } from '../support/tripFixtures.js';
 import {
@@ -87,15 +94,15 @@ describe('removing a stop', () => {
 
   test('made offline, it reaches the server when the connection returns', async () => {
     const { trip, services } = await renderTripDetail(DAYS, FUTURE_DATES);
-    await act(async () => services.connectivity.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Remove Abbey');
     await restartApp(services);
-    const readStop = () => readDocument(services, `tripStops/${trip.id}_Abbey`);
+    const readStop = () => readStored(`tripStops/${trip.id}_Abbey`);
     await expect(readStop()).resolves.toMatchObject({ placeId: 'Abbey' });
 
-    await act(async () => services.connectivity.setOnline(true));
+    await setOnline(services, true);
 
-    await waitFor(() => expect(readStop()).rejects.toThrow());
+    await waitFor(async () => expect(await readStop()).toBeUndefined());
   });
 });
 
@@ -222,7 +229,7 @@ describe('editing the trip', () => {
   test('a new name and radius keep the stops', async () => {
     await renderTripDetail(DAYS, FUTURE_DATES);
     await chooseTripMenuItem('Edit trip');
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Trip name'), ' Brittany '));
+    await fillField('Trip name', ' Brittany ');
     await userEvent.press(screen.getByRole('radio', { name: '50 km' }));
 
     await pressButton('Save');

@@ -50,8 +50,3 @@ export async function submitPlace(author, values, database) {
   const images = [await processImage(await createTestImage())];
   return seedSubmission({ author, images, ...values }, database);
 }
-
-/** Returns the fields of the document at `path`, or undefined. */
-export async function readStored(path, database = getDatabase()) {
-  return (await database.doc(path).get()).data();
-}

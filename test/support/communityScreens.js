@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { getDatabase } from '../../functions/shared/firestore.js';
-import { createContributor } from './community.js';
+import { setAiOutcome } from './aiCheck.js';
+import { createContributor, submitPlace } from './community.js';
 import { createTestServices } from './createTestServices.js';
 import { openTab, pressButton, renderApp } from './renderApp.js';
 
@@ -23,19 +24,9 @@ export async function renderAsContributor({ user, ...overrides } = {}) {
   return { services, user: account };
 }
 
-export async function openPlace(services, placeId) {
-  act(() => services.linking.receiveUrl(`embellie://place/${placeId}`));
-  await screen.findByRole('button', { name: 'Add photo' });
-}
-
 export async function openProfileRow(name) {
   await openTab('Profile');
   await pressButton(new RegExp(`^${name}`));
-}
-
-export async function fillField(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 export async function pressControl(role, name) {
@@ -61,4 +52,14 @@ export function setConnected(services, isConnected) {
 export async function listOwnDocuments(collectionName, { uid }) {
   const { docs } = await getDatabase().collection(collectionName).where('userId', '==', uid).get();
   return docs.map((document) => ({ id: document.id, ...document.data() }));
+}
+
+/** Submits a place that the AI check sends to the top of the moderation queue. Returns its id. */
+export async function submitUnsurePlace(values) {
+  await setAiOutcome(values.name, 'unsure');
+  const placeId = await submitPlace(await createContributor(), values);
+  const entry = getDatabase().doc(`moderationQueue/submission_${placeId}`);
+  // The queue is shared with the other tests, and lists its oldest entry first.
+  await waitFor(() => entry.update({ createdAt: new Date(-Date.now()) }));
+  return placeId;
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { createTestServices } from './createTestServices.js';
@@ -43,9 +43,6 @@ export async function openExplore({ position = HOME, permissionStatus, ...overri
 
 export const findPlace = ({ name }) =>
   screen.findByRole('button', { name: new RegExp(`^${name}`) });
-
-export const setOnline = (services, isOnline) =>
-  act(async () => services.connectivity.setOnline(isOnline));
 
 export async function openMap(options) {
   const services = await openExplore(options);

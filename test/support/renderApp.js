@@ -41,3 +41,19 @@ export const openTab = pressInstantly;
 export async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export const setOnline = (services, isOnline) =>
+  act(async () => services.connectivity.setOnline(isOnline));
+
+export const openLink = (services, url) => act(async () => services.linking.receiveUrl(url));
+
+/** Opens Place Detail through its deep link, and waits for the place to load. */
+export async function openPlace(services, placeId) {
+  await openLink(services, `embellie://place/${placeId}`);
+  await screen.findByLabelText('Add photo');
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getDate } from '../../dev/getDate.js';
 import { commitWrites } from '../../src/services/commitWrites.js';
 import { flushRecords } from '../../src/store/startSync.js';
@@ -78,6 +78,15 @@ export async function pressCalendarDate(date) {
   while (!screen.queryByLabelText(label))
     await userEvent.press(screen.getByLabelText('Next month'));
   await userEvent.press(screen.getByLabelText(label));
+}
+
+export async function chooseDestinationAndDates(town, startDate, endDate) {
+  await pressButton('New trip');
+  const searchField = await screen.findByPlaceholderText('Search for a town');
+  await act(async () => fireEvent.changeText(searchField, town.name));
+  await userEvent.press(await screen.findByText(town.name));
+  await pressCalendarDate(startDate);
+  await pressCalendarDate(endDate);
 }
 
 const listLabels = (pattern) =>
