@@ -1,11 +1,6 @@
-import { getDatabase } from '../../functions/shared/firestore.js';
 import { createContributor } from '../../test/support/community.js';
 import { drawPhoto } from '../community/drawPhoto.js';
-
-export async function findDemoPlace(name) {
-  const { docs } = await getDatabase().collection('places').where('name', '==', name).get();
-  return { id: docs[0].id, ...docs[0].data() };
-}
+import { findDemoPlace } from './findDemoPlace.js';
 
 /** Opens the app and signs in to `account`, by default a new contributor. */
 export async function signInContributor(preview, account, openOptions) {

@@ -1,7 +1,8 @@
 import { writeGpx } from '@embellie/domain/gpx';
 import { createNorthwardSegment } from '../../../test/support/tracks.js';
 import { DEMO_LOGIN } from '../../launcher/demoLogin.js';
-import { chooseFiles, choosePhotos, findDemoPlace, signInContributor } from '../communityScenes.js';
+import { chooseFiles, choosePhotos, signInContributor } from '../communityScenes.js';
+import { findDemoPlace } from '../findDemoPlace.js';
 
 export const scenes = {
   async form(preview) {

@@ -1,22 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button.js';
 import { ErrorState } from '../../ui/ErrorState.js';
+import { IconText } from '../../ui/IconText.js';
 import { LoadingState } from '../../ui/LoadingState.js';
+
+function ListError({ list: { error, items, refetch }, isCompact }) {
+  const { t } = useTranslation();
+  const isOffline = error.code === 'offline';
+  // A section needs no Retry, since a reconnection loads it again.
+  if (isCompact && isOffline) {
+    return <IconText icon="cloud-off-outline">{t('community.unavailableOffline')}</IconText>;
+  }
+  return (
+    <ErrorState isCompact={isCompact || items.length > 0} isOffline={isOffline} onRetry={refetch} />
+  );
+}
 
 /** The loading or error state of a live `list`, or else its Show more button. */
 export function ListStatus({ list, isCompact }) {
   const { t } = useTranslation();
-  const { error, isLoaded, isFetching, items } = list;
+  const { error, isLoaded, isFetching } = list;
 
-  if (error) {
-    return (
-      <ErrorState
-        isCompact={isCompact || items.length > 0}
-        isOffline={error.code === 'offline'}
-        onRetry={list.refetch}
-      />
-    );
-  }
+  if (error) return <ListError list={list} isCompact={isCompact} />;
   if (!isLoaded) return <LoadingState rowCount={isCompact ? 1 : 4} />;
   if (!list.hasMore && !isFetching) return null;
   return (
