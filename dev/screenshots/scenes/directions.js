@@ -40,19 +40,9 @@ async function planDrive(name) {
   return getFixBefore;
 }
 
-/** Adds a wait to `preview.capture`: tiles load only once the camera's animation has ended. */
-const createMapCapture =
-  ({ capture, waitUntilIdle }) =>
-  async (name) => {
-    await waitUntilIdle();
-    await waitUntilIdle();
-    await capture(name);
-  };
-
 export const scenes = {
   async drive(preview) {
-    const { moveTo, pressButton, t } = preview;
-    const capture = createMapCapture(preview);
+    const { capture, moveTo, pressButton, t } = preview;
     const getFixBefore = await planDrive(CASTLE);
     await openDirections(preview, CASTLE);
     await capture('preview');
@@ -77,8 +67,7 @@ export const scenes = {
   },
 
   async finalWalk(preview) {
-    const { moveTo, pressButton, t } = preview;
-    const capture = createMapCapture(preview);
+    const { capture, moveTo, pressButton, t } = preview;
     const getFixBefore = await planDrive(WATERFALL);
     await openDirections(preview, WATERFALL);
     await capture('final-walk-preview');
@@ -120,8 +109,7 @@ export const scenes = {
   },
 
   async trail(preview) {
-    const { moveTo, pressButton, t } = preview;
-    const capture = createMapCapture(preview);
+    const { capture, moveTo, pressButton, t } = preview;
     const { id } = await openPlace(preview, TRAIL);
     const { geometry } = (await getDatabase().doc(`trails/${id}`).get()).data();
     const fixes = listTravelFixes(decodeTrack(geometry).flat(), STEP_M);
@@ -148,7 +136,7 @@ export const scenes = {
     await pressButton('Simulate travel');
     await page.locator('[role=progressbar][aria-valuenow="3"]').waitFor();
     await pressButton('Leave the route');
-    await createMapCapture(preview)('simulator');
+    await preview.capture();
   },
 
   async tripLegs(preview) {

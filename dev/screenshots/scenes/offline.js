@@ -119,7 +119,7 @@ export const scenes = {
 
     await preview.holdRequests('getOfflinePack/tiles');
     await pressButton(new RegExp(t('offline.trip.save')));
-    await preview.findByText(/ · \d.* \d+ M/).waitFor();
+    await preview.findByText(/ · \d.* \d+\sM/).waitFor();
     await capture('tripSaving');
     await pressButton(findPattern(preview, 'offline.actions.pause'));
     await preview.restoreRequests();

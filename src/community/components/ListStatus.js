@@ -6,14 +6,11 @@ import { LoadingState } from '../../ui/LoadingState.js';
 
 function ListError({ list: { error, items, refetch }, isCompact }) {
   const { t } = useTranslation();
-  const isOffline = error.code === 'offline';
   // A section needs no Retry, since a reconnection loads it again.
-  if (isCompact && isOffline) {
+  if (isCompact && error.code === 'offline') {
     return <IconText icon="cloud-off-outline">{t('community.unavailableOffline')}</IconText>;
   }
-  return (
-    <ErrorState isCompact={isCompact || items.length > 0} isOffline={isOffline} onRetry={refetch} />
-  );
+  return <ErrorState isCompact={isCompact || items.length > 0} error={error} onRetry={refetch} />;
 }
 
 /** The loading or error state of a live `list`, or else its Show more button. */

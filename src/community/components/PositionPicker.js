@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useUserPosition } from '../../explore/hooks/useUserPosition.js';
 import { AppMap } from '../../map/AppMap.js';
 import { PinMarker } from '../../map/PinMarker.js';
 import { Button } from '../../ui/Button.js';
 import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
+import { ModalPortal } from '../../ui/ModalPortal.js';
 import { Screen } from '../../ui/Screen.js';
 import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
@@ -35,7 +35,7 @@ export function PositionPicker({ initialPosition, framedCoordinates, pin, childr
   }
 
   return (
-    <Portal>
+    <ModalPortal>
       <View aria-modal style={StyleSheet.absoluteFill}>
         <Screen
           header={
@@ -77,6 +77,6 @@ export function PositionPicker({ initialPosition, framedCoordinates, pin, childr
           </AppMap>
         </Screen>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }

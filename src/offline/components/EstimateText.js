@@ -39,7 +39,7 @@ export function EstimateText({ selection, estimate }) {
           ? t(`offline.estimate.problems.${problemName}.title`)
           : describeSize(estimate, { t, format })}
       </Text>
-      <Text variant="secondary" style={styles.hint}>
+      <Text variant="small">
         {problemName
           ? t(`offline.estimate.problems.${problemName}.hint`, { size })
           : selection.bounds && describeExtent(selection.bounds, { t, format })}
@@ -51,5 +51,4 @@ export function EstimateText({ selection, estimate }) {
 const styles = StyleSheet.create({
   // Takes the spare width of its row, and sends a button that leaves it less to the next row.
   text: { flexGrow: 100, flexBasis: 150 },
-  hint: { fontSize: 12, lineHeight: 16 },
 });

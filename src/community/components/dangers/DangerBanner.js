@@ -37,7 +37,7 @@ export function DangerBanner({ dangers }) {
       {error && !staleSince && (
         <ErrorState
           isCompact
-          isOffline={error.code === 'offline'}
+          error={error}
           title={t('dangers.uncheckedTitle')}
           message={t('dangers.uncheckedMessage')}
           onRetry={dangers.refetch}
