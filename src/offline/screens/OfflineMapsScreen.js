@@ -23,7 +23,7 @@ export function OfflineMapsScreen({ navigation }) {
   const scrollRef = useRef(null);
   const listTopRef = useRef(0);
   // On a small screen, the progress of a new download would be out of view.
-  const showList = () => scrollRef.current.scrollTo({ y: listTopRef.current });
+  const showList = () => scrollRef.current.scrollTo({ y: listTopRef.current, animated: false });
 
   function showArea(area) {
     selection.showArea(area);
