@@ -23,6 +23,7 @@ beforeAll(async () => {
 
 async function openCastle() {
   await userEvent.press(await findPlace(CASTLE));
+  await screen.findByText(CASTLE.description);
   await screen.findByText('Best day: today');
 }
 
