@@ -12,5 +12,5 @@ export async function openTrips(preview, trips = []) {
 
 export async function openTrip(preview, trip) {
   await openTrips(preview, [trip]);
-  await preview.pressText(trip.name);
+  await preview.pressButton(new RegExp(trip.name));
 }

@@ -4,6 +4,7 @@ import { findDemoPlace } from '../findDemoPlace.js';
 const CASTLE_NAME = 'Château de Menthon-Saint-Bernard';
 const CASTLE_ROW_PATTERN = /Menthon.*(Castle|Château) ·/;
 const REVIEW_COUNT = 5;
+const REVIEW_TEXT = 'Avis de démonstration. Une belle visite, même sous la pluie.';
 
 async function searchCastle({ findByRole, open, t }) {
   await open();
@@ -52,7 +53,13 @@ export const scenes = {
     const { id: placeId } = await findDemoPlace('Château de Thorens');
     for (let number = 1; number <= REVIEW_COUNT; number += 1) {
       const author = await createContributor({ displayName: `Demo ${number}` });
-      await seedReview({ placeId, author, rating: 3 + (number % 3), status: 'published' });
+      await seedReview({
+        placeId,
+        author,
+        text: REVIEW_TEXT,
+        rating: 3 + (number % 3),
+        status: 'published',
+      });
     }
     await open({ link: `embellie://place/${placeId}` });
     await scrollToText(t('common.seeAll'));
