@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters.js';
 import { IconButton } from '../../../ui/IconButton.js';
 import { ScreenHeader } from '../../../ui/ScreenHeader.js';
-import { Text } from '../../../ui/Text.js';
 import { describeTrip } from '../../tripText.js';
 import { TripMenu } from './TripMenu.js';
 
@@ -15,11 +14,7 @@ export function TripHeader({ trip }) {
   return (
     <ScreenHeader
       title={trip.name}
-      subtitle={
-        <Text variant="secondary" numberOfLines={1}>
-          {describeTrip(trip, { t, format })}
-        </Text>
-      }
+      subtitle={describeTrip(trip, { t, format })}
       onBack={navigation.goBack}
     >
       <IconButton
