@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH, SEARCH_RADII_KM } from '@embellie/domain/search/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_SEARCH_CENTER } from '../../explore/defaultSearchCenter.js';
 import { usePlaceSearch } from '../../explore/hooks/usePlaceSearch.js';
 import { useSearchOrigin } from '../../explore/hooks/useSearchOrigin.js';
 import { useSearchQuery } from '../../explore/hooks/useSearchQuery.js';
@@ -11,8 +12,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader.js';
 import { SearchField } from '../../ui/SearchField.js';
 import { LiveList } from '../components/LiveList.js';
 
-// Without an origin, the search beyond the radius still finds any place by its name.
-const CENTER_OF_FRANCE = { lat: 46.6, lon: 2.4 };
 const RESULT_COUNT = 20;
 
 /** Asks where the photo of a challenge entry was taken. Route params: `challengeId`. */
@@ -22,7 +21,8 @@ export function EntryPlaceScreen({ navigation, route }) {
   const [text, setText] = useState('');
   const query = useSearchQuery(text);
   const results = usePlaceSearch({
-    center: origin?.center ?? CENTER_OF_FRANCE,
+    // Without an origin, the search beyond the radius still finds any place by its name.
+    center: origin?.center ?? DEFAULT_SEARCH_CENTER,
     radiusKm: SEARCH_RADII_KM.at(-1),
     sortBy: 'distance',
     language: i18n.language,

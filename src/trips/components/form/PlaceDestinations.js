@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_SEARCH_CENTER } from '../../../explore/defaultSearchCenter.js';
 import { useSearchPlacesInfiniteQuery } from '../../../explore/services/searchApi.js';
 import { useDescribeLocality } from '../../../places/hooks/useDescribeLocality.js';
 import { ListGroup } from '../../../ui/ListGroup.js';
@@ -7,8 +8,8 @@ import { Text } from '../../../ui/Text.js';
 import { categoryStyles, colors } from '../../../ui/theme.js';
 
 const MAX_PLACE_COUNT = 3;
-// With a small radius in the middle of France, the matches beyond it come from the whole catalogue.
-const SEARCH_AREA = { center: { lat: 46.6, lon: 2.4 }, radiusKm: 5, sortBy: 'popularity' };
+// With a small radius, the matches beyond it come from the whole catalogue.
+const SEARCH_AREA = { center: DEFAULT_SEARCH_CENTER, radiusKm: 5, sortBy: 'popularity' };
 
 /** The places named like `query`, for a destination such as Mont-Saint-Michel that is no town. */
 export function PlaceDestinations({ query, onSelect }) {
