@@ -29,9 +29,9 @@ function* listDeadEnds(nodes, modeName) {
       const arc = frame.arcs.pop();
       if (arc) {
         const farNode = getFarNode(nodes, arc);
-        if (indexesByNode.has(farNode))
-          frame.lowLink = Math.min(frame.lowLink, indexesByNode.get(farNode));
-        else enterNode(farNode, arc.edge);
+        const farIndex = indexesByNode.get(farNode);
+        if (farIndex === undefined) enterNode(farNode, arc.edge);
+        else frame.lowLink = Math.min(frame.lowLink, farIndex);
         continue;
       }
       stack.pop();

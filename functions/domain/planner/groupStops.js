@@ -14,7 +14,8 @@ const MAX_ROUNDS_TIMES_SQUARED_DAYS = 1400;
 
 /**
  * A group is a day, or the reserve of unplanned places, which has no score and no length.
- * `scores` holds the score of every node in this group, by node index.
+ * `scores` holds the score of every node in this group, by node index. `origin` is the node of the
+ * destination for a day, and null for the reserve.
  */
 function createGroup(nodes, scores, origin) {
   const group = { nodes, scores, origin, isDay: origin !== null, lengthKm: 0 };
@@ -98,9 +99,8 @@ function findLocalOptimum(groups) {
   const pendingGroups = new Set(groups);
   for (const group of pendingGroups) {
     pendingGroups.delete(group);
-    for (const otherGroup of groups.filter(
-      (other) => other !== group && !pendingGroups.has(other),
-    )) {
+    const settledGroups = groups.filter((other) => other !== group && !pendingGroups.has(other));
+    for (const otherGroup of settledGroups) {
       if (exchangeNodes(group, otherGroup, 0)) pendingGroups.add(group).add(otherGroup);
     }
   }
@@ -132,13 +132,8 @@ export function groupStops(destination, days, reserve) {
     const scores = places.map((place) => computeStopScore(place, day.weather));
     return createGroup(nodes.splice(0, day.places.length), scores, origin);
   });
-  groups.push(
-    createGroup(
-      nodes,
-      places.map(() => 0),
-      null,
-    ),
-  );
+  const reserveScores = places.map(() => 0);
+  groups.push(createGroup(nodes, reserveScores, null));
 
   let best = findLocalOptimum(groups);
   const roundCount = countRounds(days.length);

@@ -153,8 +153,8 @@ class PathSearch {
       if (costs[arc] === 0 || edgeLevels[getEdge(arc)] < minLevel) continue;
       if (restrictedArcs?.includes(arc)) continue;
       const turnCost = hasTurnRules ? getTurnCost(label, flags, arcBearings[arc] - backBearing) : 0;
-      if (turnCost !== FORBIDDEN_TURN)
-        this.relaxArc(state, label, arc, label.cost + turnCost, uTurnArcCount);
+      if (turnCost === FORBIDDEN_TURN) continue;
+      this.relaxArc(state, label, arc, label.cost + turnCost, uTurnArcCount);
     }
   }
 

@@ -49,8 +49,9 @@ export class SearchArea {
     const originDistanceM = this.measureDistanceM(cell, node, this.origin);
     if (originDistanceM + destinationDistanceM > this.maxDetourM) return OUTSIDE_AREA;
     const distanceM = Math.min(originDistanceM, destinationDistanceM);
-    if (distanceM > DEAD_END_RADIUS_M && cell.nodeFlags[node] & this.deadEndFlag)
+    if (distanceM > DEAD_END_RADIUS_M && cell.nodeFlags[node] & this.deadEndFlag) {
       return OUTSIDE_AREA;
+    }
     if (distanceM <= this.localRadiusM) return LOCAL_LEVEL;
     return distanceM <= this.regionalRadiusM ? REGIONAL_LEVEL : NATIONAL_LEVEL;
   }
