@@ -37,6 +37,17 @@ test('a place in the United Kingdom keeps its English name', () => {
   expect(place.name).toBe('Tower of London');
 });
 
+test.each([
+  ['ES', 'Basílica del Pilar', 'Notre-Dame du Pilier'],
+  ['FR', 'Muséum de Toulouse', 'Museu de Tolosa'],
+])('in %s, the accent of "%s" tells it from an English name', (country, name, laterName) => {
+  const place = mergeRecords(
+    { sourceName: 'first', name, country },
+    { sourceName: 'second', name: laterName, country },
+  );
+  expect(place.name).toBe(name);
+});
+
 test('a later source does not replace a local name', () => {
   const place = mergeRecords(FRENCH, { sourceName: 'second', name: 'LOUVRE (Paris 1er)' });
   expect(place.name).toBe('Musée du Louvre');

@@ -1,5 +1,3 @@
-import { splitWords } from '@embellie/domain/search/normalize';
-
 const ENGLISH_SPEAKING_COUNTRIES = ['GB', 'IE'];
 const ENGLISH_WORDS = new Set(
   [
@@ -8,11 +6,14 @@ const ENGLISH_WORDS = new Set(
     'mount museum museums palace park square tower valley waterfall',
   ].flatMap((words) => words.split(' ')),
 );
+// Accents stay in the words, unlike in a search: "basílica" and "muséum" are not English.
+const WORD_SEPARATOR = /[^\p{L}\p{M}]+/u;
 
 /** A name is English if it has an English word, or is the English translation of another name. */
 function isEnglishName(name, sources) {
+  const words = name.toLowerCase().split(WORD_SEPARATOR);
   return (
-    splitWords(name).some((word) => ENGLISH_WORDS.has(word)) ||
+    words.some((word) => ENGLISH_WORDS.has(word)) ||
     sources.some(({ placeName, placeNames }) => placeNames?.en === name && placeName !== name)
   );
 }
