@@ -4,6 +4,7 @@ import {
   isForecastFresh,
   toForecastKey,
 } from '@embellie/domain/weather';
+import { batchReservations } from './batchReservations.js';
 import { FORECAST_CALL_COST, FORECAST_TIMEOUT_MS } from './openMeteoClient.js';
 import { createSharedCache } from './sharedCache.js';
 
@@ -24,14 +25,17 @@ export function createForecastService({ database, client, budget, now }) {
     fetchTimeoutMs: FORECAST_TIMEOUT_MS,
   });
 
-  /** Returns the forecast from today on. `onFetch` is called if it needs an upstream request. */
-  async function getForecast(coordinate, caller, onFetch) {
+  /** Returns the forecast from today on. An upstream request first awaits `reserveCalls(cost)`. */
+  async function loadForecast(coordinate, reserveCalls) {
     const forecast = await cache.getValue(toForecastKey(coordinate), async () => {
-      onFetch?.();
-      await budget.reserveCalls(caller, FORECAST_CALL_COST);
+      await reserveCalls(FORECAST_CALL_COST);
       return { ...(await client.fetchForecast(coordinate)), fetchedAt: now() };
     });
     return dropPastDays(forecast, now());
+  }
+
+  function getForecast(coordinate, caller) {
+    return loadForecast(coordinate, (cost) => budget.reserveCalls(caller, cost));
   }
 
   /** Yields `{ place, forecast, error }` in order, until a limit of the request is reached. */
@@ -39,11 +43,15 @@ export function createForecastService({ database, client, budget, now }) {
     const deadline = now() + MAX_FILTER_DURATION_MS;
     const queue = places.slice(0, MAX_CHECKED_COUNT);
     let remainingFetchCount = MAX_FETCH_COUNT;
-    const countFetch = () => (remainingFetchCount -= 1);
+    const reserveInBatch = batchReservations((cost) => budget.reserveCalls(caller, cost));
+    const reserveCalls = (cost) => {
+      remainingFetchCount -= 1;
+      return reserveInBatch(cost);
+    };
     while (queue.length > 0 && remainingFetchCount > 0 && now() < deadline) {
       const batch = queue.splice(0, Math.min(BATCH_SIZE, remainingFetchCount));
       const results = await Promise.allSettled(
-        batch.map((place) => getForecast(place, caller, countFetch)),
+        batch.map((place) => loadForecast(place, reserveCalls)),
       );
       yield* results.map(({ value, reason }, index) => ({
         place: batch[index],
