@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { getDate } from '../../dev/getDate.js';
 import { commitWrites } from '../../src/services/commitWrites.js';
 import { flushRecords } from '../../src/store/startSync.js';
@@ -43,6 +44,7 @@ export async function renderFirstOfManyTrips() {
   );
   const services = createTestServices();
   services.connectivity.setOnline(false);
+  await disableNetwork(services.firebase.db);
   const { uid } = await signUpTestUser(services);
   const store = await restoreSignedInStore(services.storage, uid);
   for (let index = 0; index < 100; index++) {
