@@ -1,4 +1,5 @@
 import { doc, getDocFromServer, serverTimestamp, Timestamp, writeBatch } from 'firebase/firestore';
+import { shallowEqual } from 'react-redux';
 import { QUEUED_SERVER_TIMESTAMP } from '../store/writeQueueSlice.js';
 import { createRequestError } from './requestErrors.js';
 
@@ -34,7 +35,10 @@ async function isAlreadyCommitted(db, writes) {
   if (!createWrite) return false;
   const { path, data, identityFields = [] } = createWrite;
   const snapshot = await getDocFromServer(doc(db, path));
-  return snapshot.exists() && identityFields.every((field) => snapshot.get(field) === data[field]);
+  return (
+    snapshot.exists() &&
+    identityFields.every((field) => shallowEqual(snapshot.get(field), data[field]))
+  );
 }
 
 /** Commits one write queue entry as the account `uid`. The SDK waits out a lost connection. */

@@ -160,3 +160,25 @@ describe('a refused create whose path is taken', () => {
     await expect(createReviewAgain('Second')).rejects.toMatchObject({ code: 'permission-denied' });
   });
 });
+
+describe('a refused create with a list among its identity fields', () => {
+  async function createDocumentAgain(photoIds) {
+    const path = `reviews/${uid}_cove`;
+    await getDatabase()
+      .doc(path)
+      .set({ userId: uid, status: 'rejected', photoIds: ['a'] });
+    return commit(uid, [
+      { type: 'create', path, data: { photoIds }, identityFields: ['photoIds'] },
+    ]);
+  }
+
+  test('counts as sent when the lists are equal', async () => {
+    await expect(createDocumentAgain(['a'])).resolves.toBeUndefined();
+  });
+
+  test('is reported when the list has changed', async () => {
+    await expect(createDocumentAgain(['a', 'b'])).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+  });
+});

@@ -14,7 +14,7 @@ import { draftCleared } from '../store/submissionDraftSlice.js';
 import { usePhotoUpload } from './usePhotoUpload.js';
 
 // A write can arrive after its timeout. A draft that has changed since must not count as sent.
-const IDENTITY_FIELDS = ['name', 'category', 'lat', 'lon', 'description'];
+const IDENTITY_FIELDS = ['name', 'category', 'lat', 'lon', 'description', 'photoIds', 'track'];
 
 /**
  * Sends the values of Submit Place, as a new submission or as an edit of `submission`: the
