@@ -37,6 +37,11 @@ const queryPlace = ({ name }) => screen.queryByRole('button', { name: new RegExp
 const listResultNames = () =>
   screen.getByTestId('explore-results').props.data.map(({ name }) => name);
 
+/** A result's row can show the same text, so the query is limited to the origin's button. */
+async function findOriginText(text) {
+  return within(await screen.findByHintText('Search around another town')).findByText(text);
+}
+
 async function typeSearch(text) {
   const field = await screen.findByRole('searchbox');
   await act(async () => fireEvent(field, 'focus'));
@@ -172,7 +177,7 @@ describe('search', () => {
     await openExplore();
     await typeSearch('zephyrville');
     await pressButton(/^Zéphyrville/);
-    await screen.findByText('Near Zéphyrville');
+    await findOriginText('Near Zéphyrville');
 
     await typeSearch('');
 
@@ -193,8 +198,7 @@ describe('location', () => {
 
   test("names the nearest result's town, whatever the filters", async () => {
     await openExplore({ position: DISTANT_CAVE });
-    const originButton = await screen.findByHintText('Search around another town');
-    await within(originButton).findByText('Near Zéphyrville');
+    await findOriginText('Near Zéphyrville');
 
     await pressButton('Type');
     await pressButton('Beach');
