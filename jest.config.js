@@ -38,7 +38,7 @@ const nodeProject = {
 
 // The app differs by platform only in its map, back button and keyboard. Android repeats the
 // files that cover those and the main flow; iOS runs every file.
-const ANDROID_TEST_FILES = '{account,newTrip,offline,placeDetail,tripDetail}';
+const ANDROID_TEST_FILES = '{account,manyTrips,newTrip,offline,placeDetail,tripDetail}';
 
 function createScreenProject(platform, fileNames) {
   return {
