@@ -1,4 +1,10 @@
-import { doc, getDocFromServer, getDocsFromServer, Timestamp } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  Timestamp,
+  waitForPendingWrites,
+} from 'firebase/firestore';
 import { createRequestError } from './requestErrors.js';
 
 /** Returns a snapshot as `{ id, ...fields }`, with top-level timestamps in epoch milliseconds. */
@@ -9,7 +15,7 @@ export function toPlainDocument(snapshot) {
   return { ...Object.fromEntries(fields), id: snapshot.id };
 }
 
-// Both readers bypass the SDK's cache, which answers an offline query with an empty result.
+// The readers bypass the SDK's cache, which answers an offline query with an empty result.
 
 export async function readDocument(services, path) {
   const snapshot = await getDocFromServer(doc(services.firebase.db, path));
@@ -19,5 +25,18 @@ export async function readDocument(services, path) {
 
 export async function readDocuments(query) {
   const snapshot = await getDocsFromServer(query);
+  return snapshot.docs.map(toPlainDocument);
+}
+
+/**
+ * The SDK applies its unacknowledged writes to a result, although the server can still refuse them.
+ * When it has done so, this waits for their outcome and reads `query` again.
+ */
+export async function readCommittedDocuments(query) {
+  let snapshot = await getDocsFromServer(query);
+  if (snapshot.metadata.hasPendingWrites) {
+    await waitForPendingWrites(query.firestore);
+    snapshot = await getDocsFromServer(query);
+  }
   return snapshot.docs.map(toPlainDocument);
 }

@@ -1,6 +1,10 @@
 import { collection, getCountFromServer, query, where } from 'firebase/firestore';
 import { createDangerReader } from '../../offline/saved/savedDocuments.js';
-import { readDocument, readDocuments, toPlainDocument } from '../../services/readFirestore.js';
+import {
+  readCommittedDocuments,
+  readDocument,
+  toPlainDocument,
+} from '../../services/readFirestore.js';
 import { api } from '../../store/api.js';
 import { buildListQuery, getListCopyKey, LISTS } from './listQueries.js';
 import { refreshStaleToken } from './refreshStaleToken.js';
@@ -11,7 +15,7 @@ async function readList({ firebase, clock }, request) {
   if (LISTS[request.listName].isForModerators) {
     await refreshStaleToken(firebase.auth, 'role', 'moderator');
   }
-  const items = await readDocuments(buildListQuery(firebase.db, request));
+  const items = await readCommittedDocuments(buildListQuery(firebase.db, request));
   return { items, updatedAt: clock.now() };
 }
 

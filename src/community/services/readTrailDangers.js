@@ -1,12 +1,12 @@
 import { splitIntoChunks } from '@embellie/domain/offline/packPaths';
 import { collection, query, where } from 'firebase/firestore';
-import { readDocuments } from '../../services/readFirestore.js';
+import { readCommittedDocuments } from '../../services/readFirestore.js';
 import { MAX_FILTER_VALUE_COUNT } from './listQueries.js';
 
 /** Resolves to the open danger reports of the trails `placeIds`. */
 export async function readTrailDangers({ firebase }, placeIds) {
   const readBatch = (batchIds) =>
-    readDocuments(
+    readCommittedDocuments(
       query(
         collection(firebase.db, 'dangerReports'),
         where('placeId', 'in', batchIds),
