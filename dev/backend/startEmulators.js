@@ -12,8 +12,16 @@ import { getBackendEnvironment } from './environment.js';
 const DISCOVERY_TIMEOUT_S = 120;
 // The emulator holds every document in memory. The heap starts small and grows only with the data.
 const JAVA_OPTIONS = '-Xms64m -XX:+UseSerialGC';
-const PRELOAD_PATH = fileURLToPath(new URL('./disableKeepAlive.cjs', import.meta.url));
-const SEQUENTIAL_ENVIRONMENT = { NODE_OPTIONS: `--require=${JSON.stringify(PRELOAD_PATH)}` };
+
+function buildNodeOptions(isSequential) {
+  const preloadNames = [
+    'disableIdleTimeout.cjs',
+    ...(isSequential ? ['disableKeepAlive.cjs'] : []),
+  ];
+  return preloadNames
+    .map((name) => `--require=${JSON.stringify(fileURLToPath(new URL(name, import.meta.url)))}`)
+    .join(' ');
+}
 
 function createCliEnvironment(ports, temporaryDirectory) {
   return {
@@ -63,7 +71,7 @@ export async function startEmulators(scope, options) {
     cwd: workingDirectory,
     env: {
       ...createCliEnvironment(ports, temporaryDirectory),
-      ...(isSequential && SEQUENTIAL_ENVIRONMENT),
+      NODE_OPTIONS: buildNodeOptions(isSequential),
     },
     readyPattern: /All emulators ready/,
     onLine(line) {
