@@ -31,7 +31,8 @@ async function dragStopDown({ findByRole, page }, name, distance) {
   const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.waitForTimeout(DRAG_HOLD_MS);
+  // The page's own timer fires after those of the long press, however busy the page is.
+  await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), DRAG_HOLD_MS);
   await page.mouse.move(x, y + distance, { steps: 10 });
   await page.mouse.up();
 }
@@ -65,6 +66,7 @@ test('a visitor finds a place, reads its weather, signs up and plans a trip', as
 
   await waitForText(/within 25 km$/);
   await page.getByRole('tab', { name: /23°/ }).nth(1).waitFor();
+  await preview.waitUntilIdle();
   const [first, second, third] = await listStopNames(preview);
   await dragStopDown(preview, first, 100);
   await waitUntil(async () => expect(await listStopNames(preview)).toEqual([second, first, third]));

@@ -45,8 +45,8 @@ async function seedPlace() {
   return (await seedCatalogue({ places: [place] })).places[0];
 }
 
-async function openAsContributor(placeId) {
-  const session = await renderAsContributor();
+async function openAsContributor(placeId, user) {
+  const session = await renderAsContributor({ user });
   await openPlace(session.services, placeId);
   return session;
 }
@@ -92,8 +92,9 @@ describe('reviews', () => {
 
   test('edits a pending review', async () => {
     const { id } = await seedPlace();
-    const { user } = await openAsContributor(id);
+    const user = await createContributor();
     const reviewId = await seedReview({ placeId: id, author: user, text: 'First draft.' });
+    await openAsContributor(id, user);
     await pressButton('Edit or delete');
     await pressButton('Edit');
 
@@ -109,8 +110,9 @@ describe('reviews', () => {
   });
 
   test('deletes a review from My Contributions after a question', async () => {
-    const { user } = await renderAsContributor();
+    const user = await createContributor();
     await seedReview({ placeId: (await seedPlace()).id, author: user });
+    await renderAsContributor({ user });
     await openProfileRow('My contributions');
     await pressControl('radio', 'Reviews');
     await pressButton('Edit or delete');
@@ -235,7 +237,7 @@ describe('votes', () => {
     await waitFor(async () =>
       expect(await readStored(`photos/${photoId}`)).toMatchObject({ status: 'published' }),
     );
-    expect(screen.queryByText(place.name)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(place.name)).toBeNull());
   });
 
   test('casts the vote of an unverified user once their email address is verified', async () => {
@@ -271,10 +273,10 @@ describe('challenges', () => {
     await openProfileRow('Challenges');
     await pressButton('Most voted');
 
-    await pressButton(`Vote for the photo by ${displayName}, 0 votes`);
-    await pressButton(`Vote for the photo by ${displayName}, 1 vote`);
-
     const name = `Vote for the photo by ${displayName}, 0 votes`;
+    await pressButton(name);
+    await pressButton(`Vote for the photo by ${displayName}, 1 vote`, { selected: true });
+
     expect(await screen.findByRole('button', { name, selected: false })).toBeOnTheScreen();
   });
 

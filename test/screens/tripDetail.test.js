@@ -24,7 +24,6 @@ import { setWeather } from '../support/weather.js';
 
 const DAY_COLORS = ['#E8620C', '#8B4FE8', '#0A9A8E'];
 const DAYS = [['Abbey', 'Bridge'], ['Cove'], ['Dunes']];
-const FUTURE_DATES = { startDate: '2099-06-18', endDate: '2099-06-20' };
 
 // Rain tomorrow, the first day of `RAINY_TRIP`, and none the day after.
 const RAINY_AREA = { lat: 44.5, lon: 0.5 };
@@ -53,7 +52,7 @@ function getMarkerColor(name) {
 
 describe('removing a stop', () => {
   test('acceptance 5: it leaves the list and the map, and stays gone after a restart', async () => {
-    const { trip, services } = await renderTripDetail(DAYS, FUTURE_DATES);
+    const { trip, services } = await renderTripDetail(DAYS);
     const remainingMarkers = [
       'Day 1, stop 1: Bridge',
       'Day 2, stop 1: Cove',
@@ -70,7 +69,7 @@ describe('removing a stop', () => {
   });
 
   test('Undo puts it back at its index', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
     await pressButton('Remove Abbey');
 
     await pressButton('Undo');
@@ -79,7 +78,7 @@ describe('removing a stop', () => {
   });
 
   test("emptying day 2 keeps three tabs and day 3's stops, date and colour", async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
     await selectDayTab(1);
 
     await pressButton('Remove Cove');
@@ -92,7 +91,7 @@ describe('removing a stop', () => {
   });
 
   test('made offline, it reaches the server when the connection returns', async () => {
-    const { trip, services } = await renderTripDetail(DAYS, FUTURE_DATES);
+    const { trip, services } = await renderTripDetail(DAYS);
     await setOnline(services, false);
     await pressButton('Remove Abbey');
     await restartApp(services);
@@ -107,7 +106,7 @@ describe('removing a stop', () => {
 
 describe('moving a stop', () => {
   test('within its day changes the order', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
 
     await pressInstantly('Move Abbey');
     await pressButton('Later in the day');
@@ -116,7 +115,7 @@ describe('moving a stop', () => {
   });
 
   test('to another day puts it last there', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
 
     await pressInstantly('Move Abbey');
     await userEvent.press(await screen.findByText('Sat 20 June'));
@@ -152,6 +151,7 @@ describe('with rain on the first day', () => {
 
   test("Regenerate moves the beach to day 2 and remounts its marker in that day's colour", async () => {
     await renderTripDetail([[beach], [museum]], RAINY_TRIP);
+    await screen.findByText(/^Rain on/);
     const markerBefore = screen.getByLabelText('Day 1, stop 1: Long beach');
 
     await chooseTripMenuItem('Regenerate');
@@ -185,7 +185,7 @@ describe('with rain on the first day', () => {
 
 describe('editing the trip', () => {
   async function saveDates(startDate, endDate) {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
     await chooseTripMenuItem('Edit trip');
     await pressCalendarDate(startDate);
     await pressCalendarDate(endDate);
@@ -193,7 +193,7 @@ describe('editing the trip', () => {
   }
 
   test('a new name and radius keep the stops', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
     await chooseTripMenuItem('Edit trip');
     await fillField('Trip name', ' Brittany ');
     await userEvent.press(screen.getByRole('radio', { name: '50 km' }));
@@ -233,7 +233,7 @@ describe('editing the trip', () => {
 
 describe('the trip menu', () => {
   test('shares the programme as text', async () => {
-    const { services } = await renderTripDetail([['Abbey', 'Bridge'], [], ['Cove']], FUTURE_DATES);
+    const { services } = await renderTripDetail([['Abbey', 'Bridge'], [], ['Cove']]);
 
     await chooseTripMenuItem('Share programme');
 
@@ -249,7 +249,7 @@ describe('the trip menu', () => {
   });
 
   test('opens a duplicate with the same stops', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
 
     await chooseTripMenuItem('Duplicate');
 
@@ -258,7 +258,7 @@ describe('the trip menu', () => {
   });
 
   test('deletes the trip after a confirmation', async () => {
-    await renderTripDetail(DAYS, FUTURE_DATES);
+    await renderTripDetail(DAYS);
 
     await chooseTripMenuItem('Delete trip');
     await pressButton('Delete');

@@ -38,8 +38,8 @@ export async function pressInstantly(label) {
 
 export const openTab = pressInstantly;
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export async function pressButton(name, state) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false, ...state }));
 }
 
 export async function fillField(label, text) {

@@ -2,6 +2,9 @@ import { groupStopsByDay } from '@embellie/domain/tripStops';
 
 const VANNES = { lat: 47.658, lon: -2.76 };
 
+/** Trip Detail opens on today's tab, so a test on the real clock needs a trip that has not begun. */
+export const FUTURE_DATES = { startDate: '2099-06-18', endDate: '2099-06-20' };
+
 export function createStopPlace(id, category = 'village', overrides = {}) {
   return { id, name: id, category, popularity: 50, ...VANNES, ...overrides };
 }

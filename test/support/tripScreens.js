@@ -9,7 +9,7 @@ import { buildCreationEntry } from '../../src/trips/store/tripWrites.js';
 import { createTestServices } from './createTestServices.js';
 import { openTab, pressButton, renderApp, signUpTestUser } from './renderApp.js';
 import { restoreSignedInStore } from './restoreSignedInStore.js';
-import { createStopPlace, createTripFixture } from './tripFixtures.js';
+import { createStopPlace, createTripFixture, FUTURE_DATES } from './tripFixtures.js';
 
 export { getDate };
 
@@ -24,9 +24,9 @@ export async function renderTripsTab({ trips = [], services = createTestServices
   return services;
 }
 
-/** Starts the app on Trip Detail. The arguments are those of `createTripFixture`. */
+/** Starts the app on Trip Detail, by default in 2099. Takes the arguments of `createTripFixture`. */
 export async function renderTripDetail(days, overrides, services) {
-  const trip = createTripFixture(days, { id: randomUUID(), ...overrides });
+  const trip = createTripFixture(days, { id: randomUUID(), ...FUTURE_DATES, ...overrides });
   const usedServices = await renderTripsTab({ trips: [trip], services });
   await openTrip(trip.name);
   return { trip, services: usedServices };
