@@ -1,35 +1,49 @@
-const ENGLISH_SPEAKING_COUNTRIES = ['GB', 'IE'];
-const ENGLISH_WORDS = new Set(
-  [
-    'of the and abbey basilica bay beach bridge castle cathedral cave caves chapel church falls',
-    'forest fortress gallery garden gardens gate house island lake lighthouse market monastery',
-    'mount museum museums palace park square tower valley waterfall',
-  ].flatMap((words) => words.split(' ')),
-);
-// Accents stay in the words, unlike in a search: "basílica" and "muséum" are not English.
+import { splitWords } from '@embellie/domain/search/normalize';
+import { isDistinctiveWord } from '@embellie/domain/search/vocabulary';
+import { getMainLanguage, listLocalWords } from './localWords.js';
+
+// Accents stay in the words, unlike in a search: "muséum" is not English.
 const WORD_SEPARATOR = /[^\p{L}\p{M}]+/u;
 
-/** A name is English if it has an English word, or is the English translation of another name. */
-function isEnglishName(name, sources) {
-  const words = name.toLowerCase().split(WORD_SEPARATOR);
-  return (
-    words.some((word) => ENGLISH_WORDS.has(word)) ||
-    sources.some(({ placeName, placeNames }) => placeNames?.en === name && placeName !== name)
+/** Also matches a plural, and the end of a compound such as "Frauenkirche". */
+function hasAnyWord(name, localWords) {
+  return splitWords(name).some((word) =>
+    localWords.some((localWord) => word.endsWith(localWord) || word === `${localWord}s`),
   );
+}
+
+/**
+ * Tells whether `localName` has, in a language of `country`, a word that `name` has only in English.
+ * "Museum" is therefore English in France and not in Germany.
+ */
+function translatesEnglishWord(localName, name, country) {
+  return name
+    .toLowerCase()
+    .split(WORD_SEPARATOR)
+    .map((word) => listLocalWords(word, country))
+    .some((localWords) => hasAnyWord(localName, localWords) && !hasAnyWord(name, localWords));
+}
+
+/** Tells whether a source's `placeName` is the local form of the English `name`. */
+function isLocalForm({ placeName, placeNames }, name, country) {
+  if (placeName === name || getMainLanguage(country) === 'en') return false;
+  if (placeNames?.en === name) return true;
+  // A name of generic words only, such as "Château-Musée", does not identify the place.
+  const isSpecific = splitWords(placeName).some(isDistinctiveWord);
+  return isSpecific && translatesEnglishWord(placeName, name, country);
 }
 
 /**
  * Returns the `name` and the translations `names` of a place in `country`, from the `placeName` and
  * `placeNames` of its `sources`, in import order. The earliest source has precedence, but the name
- * is shown in every language that lacks a translation, so a local name beats an English one.
+ * is shown in every language that lacks a translation, so its local form beats an English name.
  */
 export function selectNames(sources, country) {
-  const isLocalName = (name) =>
-    ENGLISH_SPEAKING_COUNTRIES.includes(country) || !isEnglishName(name, sources);
-  const sourceNames = sources.map(({ placeName }) => placeName);
+  const firstName = sources[0].placeName;
+  const localSource = sources.find((source) => isLocalForm(source, firstName, country));
   const names = Object.assign({}, ...sources.map(({ placeNames }) => placeNames).reverse());
   return {
-    name: sourceNames.find(isLocalName) ?? sourceNames[0],
+    name: localSource?.placeName ?? firstName,
     names: Object.keys(names).length > 0 ? names : undefined,
   };
 }
