@@ -2,7 +2,7 @@ import { distance as computeEditDistance } from 'fastest-levenshtein';
 import { computeDistanceM } from '../geo.js';
 import { listAllNames } from './names.js';
 import { splitWords } from './normalize.js';
-import { getWordCategory, isStopWord } from './vocabulary.js';
+import { getWordCategory, isStopWord, listSynonyms } from './vocabulary.js';
 
 export const DUPLICATE_RADIUS_M = 100;
 export const SAME_NAME_RADIUS_M = 500;
@@ -15,8 +15,13 @@ function listComparedWords(name, category) {
   return distinctiveWords.length > 0 ? distinctiveWords : words;
 }
 
+/** As in a search, a generic word matches its translations: "gate" matches "porte". */
+function includesWord(words, word) {
+  return [word, ...listSynonyms(word)].some((variant) => words.includes(variant));
+}
+
 function includesAllWords(words, includedWords) {
-  return includedWords.length > 0 && includedWords.every((word) => words.includes(word));
+  return includedWords.length > 0 && includedWords.every((word) => includesWord(words, word));
 }
 
 /** Compares two names of places in `category`, ignoring articles and that category's own word. */

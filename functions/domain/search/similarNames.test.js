@@ -7,6 +7,7 @@ describe('areNamesSimilar', () => {
     ['Musée Rodin', 'Musée National Auguste Rodin', 'museum'],
     ['Cascade d’Angon', 'Cascade Angom', 'waterfall'],
     ['La Plage', 'Plage', 'beach'],
+    ['Porte Saint-Vincent', 'Saint-Vincent Gate', 'monument'],
   ])('accepts "%s" and "%s"', (firstName, secondName, category) => {
     expect(areNamesSimilar(firstName, secondName, category)).toBe(true);
   });
@@ -15,6 +16,8 @@ describe('areNamesSimilar', () => {
     ['Lac Vert', 'Lac Bleu', 'lake'],
     ['Lac Vert', 'Lac Vent', 'lake'],
     ['Musée de la Mer', 'Musée de la Mine', 'museum'],
+    ['Porte Saint-Vincent', 'Saint-Vincent Tower', 'monument'],
+    ['Porte Prison', 'Saint-Vincent Gate', 'monument'],
     ['???', '!!! Annecy', 'other'],
   ])('rejects "%s" and "%s"', (firstName, secondName, category) => {
     expect(areNamesSimilar(firstName, secondName, category)).toBe(false);
