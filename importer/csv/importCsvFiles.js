@@ -2,6 +2,7 @@ import { basename } from 'node:path';
 import { importPlaces } from '../../functions/catalogue/importPlaces.js';
 import { ImportError } from '../ImportError.js';
 import { describeSkippedRows } from './describeSkippedRows.js';
+import { describeSuspectedDuplicates } from './describeSuspectedDuplicates.js';
 import { importRowPhotos } from './importRowPhotos.js';
 import { readPlaceCsv } from './readPlaceCsv.js';
 
@@ -32,6 +33,7 @@ function describeImport({ path, rows, skippedRows, inferredCategory }, { results
       ? [`  No category column: used "${inferredCategory}" (--category sets another).`]
       : []),
     ...describeSkippedRows(allSkippedRows),
+    ...describeSuspectedDuplicates(rows),
   ];
 }
 
