@@ -7,7 +7,9 @@ import { importCsvFiles } from './csv/importCsvFiles.js';
 import { parseColumnOption } from './csv/columns.js';
 import { ImportError } from './ImportError.js';
 import { GEODATA_EXTENSIONS, importGeodataFiles } from './osm/importGeodataFiles.js';
+import { describeMissingTowns } from './towns/describeMissingTowns.js';
 import { importTowns } from './towns/importTowns.js';
+import { readTownCountries } from './towns/readTownCountries.js';
 
 /** Each importer receives all of its files at once. They run in this order. */
 const IMPORTERS = [
@@ -30,6 +32,14 @@ async function assertImportable(path) {
   if (!stats.isFile()) throw new ImportError(`${path} is not a file.`);
 }
 
+async function logMissingTowns(results, { database, log }) {
+  if (results.length === 0) return;
+  const placeCountries = results.map(({ country }) => country);
+  for (const line of describeMissingTowns(placeCountries, await readTownCountries(database))) {
+    log(line);
+  }
+}
+
 async function runImport(paths, options) {
   if (paths.length === 0 && !options.towns) {
     throw new ImportError('Name at least one file, or use --towns. See --help.');
@@ -46,10 +56,12 @@ async function runImport(paths, options) {
   context.log(`Importing into ${description}.`);
   try {
     if (options.towns) context.log(`Towns: ${await importTowns(database)} imported.`);
+    const resultLists = [];
     for (const { extensions, importFiles } of IMPORTERS) {
       const matchingPaths = paths.filter((path) => hasExtension(path, extensions));
-      if (matchingPaths.length > 0) await importFiles(matchingPaths, context);
+      if (matchingPaths.length > 0) resultLists.push(await importFiles(matchingPaths, context));
     }
+    await logMissingTowns(resultLists.flat(), context);
   } finally {
     context.progress.stop();
     await database.terminate();

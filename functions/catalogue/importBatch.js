@@ -85,7 +85,7 @@ async function importRecord(batch, record, uuids) {
   const place = batch.buffer.setPlace(await locatePlace(batch.townIndex, mergedPlace));
   if (!oldPlace) batch.createdPlaces.push(place);
   await addAliases(batch, uuids, place.id);
-  return { placeId: place.id, outcome: getOutcome(oldPlace, place) };
+  return { placeId: place.id, country: place.country, outcome: getOutcome(oldPlace, place) };
 }
 
 /**

@@ -80,8 +80,9 @@ async function importRun(database, records, { now, onBatch }) {
  *
  * @param records an iterable or async iterable of `{ sourceName, sourceId?, name, category, lat,
  *   lon }`, with any other field of a place document.
- * @returns `results`, a `{ placeId, outcome }` per record in input order, and `counts` by outcome.
- *   A "conflict" is a record whose source id belongs to a different place; it is not written.
+ * @returns `results`, a `{ placeId, country?, outcome }` per record in input order, and `counts` by
+ *   outcome. A "conflict" is a record whose source id belongs to a different place; it is not
+ *   written, and has no `country`.
  */
 export async function importPlaces(database, records, { now = Date.now, onProgress } = {}) {
   const results = [];

@@ -51,11 +51,16 @@ async function importPhotos({ path, rows }, { results }, { database, log }) {
   log([summary, ...describeSkippedRows(skippedRows)].join('\n'));
 }
 
-/** Imports place files. All are read first, so a file that cannot be read changes nothing. */
+/**
+ * Imports place files. All are read first, so a file that cannot be read changes nothing.
+ *
+ * @returns the `results` of `importPlaces` for every row.
+ */
 export async function importCsvFiles(paths, { database, options, progress, log }) {
   const files = [];
   for (const path of paths) files.push(await readCsvFile(path, options));
 
+  const resultLists = [];
   for (const file of files) {
     const records = file.rows.map(({ record }) => record);
     progress.start(basename(file.path), records.length);
@@ -63,5 +68,7 @@ export async function importCsvFiles(paths, { database, options, progress, log }
     progress.stop();
     log(describeImport(file, outcome).join('\n'));
     await importPhotos(file, outcome, { database, log });
+    resultLists.push(outcome.results);
   }
+  return resultLists.flat();
 }

@@ -55,9 +55,9 @@ async function buildVersion({ elevationLibrary, trailSpill, ...buildOptions }) {
   }
 }
 
-/** Writes places and trails, and returns their number by outcome. */
+/** Writes places and trails, and returns their `results` and `counts` as `importPlaces` does. */
 async function writeCatalogue({ database, places, trailSpill, onProgress }) {
-  const { counts } = await importPlaces(database, places, {
+  const { results, counts } = await importPlaces(database, places, {
     onProgress: (doneCount) =>
       onProgress({ stage: 'Writing places', doneCount, totalCount: places.length }),
   });
@@ -65,9 +65,10 @@ async function writeCatalogue({ database, places, trailSpill, onProgress }) {
   for (const [index, key] of keys.entries()) {
     const trailImport = await writeTrails(database, trailSpill.read(key));
     for (const outcome of Object.keys(counts)) counts[outcome] += trailImport.counts[outcome];
+    results.push(...trailImport.results);
     onProgress({ stage: 'Writing trails', doneCount: index + 1, totalCount: keys.length });
   }
-  return counts;
+  return { results, counts };
 }
 
 /**
@@ -85,7 +86,7 @@ async function deleteOldVersions(cellStore, { version, replacedVersion }) {
  * The catalogue is written only once every cell is, and the pointer last.
  *
  * @param replacedVersion the active version, if any.
- * @returns `{ dataset, counts }`, with the number of places by import outcome.
+ * @returns `{ dataset, results, counts }`, the last two being those of `importPlaces`.
  */
 export async function importExtracts({
   database,
@@ -108,13 +109,13 @@ export async function importExtracts({
       version,
       onProgress,
     });
-    const counts = await writeCatalogue({ database, places, trailSpill, onProgress });
+    const { results, counts } = await writeCatalogue({ database, places, trailSpill, onProgress });
     if (!(await activateDataset(database, dataset, { replacedVersion, activatedAt: now() }))) {
       throw new ImportError('Another import finished during this one. Run this import again.');
     }
     await elevationLibrary.commit();
     await deleteOldVersions(cellStore, { version, replacedVersion });
-    return { dataset, counts };
+    return { dataset, results, counts };
   } finally {
     trailFile.close();
   }

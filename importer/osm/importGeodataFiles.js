@@ -55,6 +55,8 @@ async function importElevationOnly({ elevationLibrary, activeDataset, options, l
 /**
  * Imports the extracts, elevation tiles and GPX tracks of one run. Every file is read to its end
  * before anything that users see is written, so a bad file changes nothing.
+ *
+ * @returns the `results` of `importPlaces` for every place and trail.
  */
 export async function importGeodataFiles(paths, context) {
   const { database, runPaths, options, progress, log, now = Date.now } = context;
@@ -77,8 +79,9 @@ export async function importGeodataFiles(paths, context) {
     newPaths: elevationPaths,
     extractNames: extractPaths.map(getExtractName),
   });
+  const resultLists = [];
   if (extractPaths.length > 0) {
-    const result = await importExtracts({
+    const extractImport = await importExtracts({
       database,
       extractPaths,
       elevationLibrary,
@@ -86,12 +89,15 @@ export async function importGeodataFiles(paths, context) {
       onProgress: createProgressListener(progress),
       now,
     }).finally(() => progress.stop());
-    logExtractSummary(result, log);
+    logExtractSummary(extractImport, log);
+    resultLists.push(extractImport.results);
   } else if (elevationPaths.length > 0) {
     await importElevationOnly({ elevationLibrary, activeDataset, options, log });
   }
   if (gpxTrails.length > 0) {
-    const { counts } = await writeTrails(database, gpxTrails);
+    const { results, counts } = await writeTrails(database, gpxTrails);
     log(`GPX trails: ${formatCounts(counts)}.`);
+    resultLists.push(results);
   }
+  return resultLists.flat();
 }

@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runImporter } from '../support/runImporter.js';
+import { seedCatalogue } from '../support/seedCatalogue.js';
 import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
 const context = setUpIsolatedDatabase();
@@ -34,6 +35,16 @@ test('imports the rows that have coordinates and reports the others', async () =
   expect(stdout).toContain('museums.csv: 1 created, 0 updated, 0 unchanged, 1 skipped.');
   expect(stdout).toContain('1 skipped because coordinates are missing: row 3');
   expect(await listPlaceNames()).toEqual(['Musée A']);
+});
+
+test('reports the country of an imported place when it has no towns', async () => {
+  await seedCatalogue(
+    { towns: [{ name: 'Annecy', country: 'FR', lat: 45.9, lon: 6.1 }] },
+    database,
+  );
+  const rows = ['Lac d’Annecy,lake,45.85,6.17', 'Schloss Vaduz,castle,47.1395,9.5244'];
+  const path = await writeLines('places.csv', ['name,category,lat,lon', ...rows]);
+  expect(runImport(path).stdout).toContain('No towns in LI (1 place):');
 });
 
 test('imports nothing when one of the files cannot be read', async () => {

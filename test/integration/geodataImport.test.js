@@ -78,6 +78,12 @@ describe('extracts', () => {
     expect(trails).toMatchObject([{ id: trailPlace.id, distanceKm: 2, ascentM: 100 }]);
   });
 
+  it('returns the country of each place and trail', async () => {
+    const results = await runImport([await writeExtract('aravis')]);
+
+    expect(results.map(({ country }) => country)).toEqual(['FR', 'FR']);
+  });
+
   it('keeps ids and ratings on a second import', async () => {
     const path = await writeExtract('aravis');
     await runImport([path]);

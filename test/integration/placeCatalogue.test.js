@@ -115,7 +115,7 @@ describe('importPlaces', () => {
     ['a similar name at 50 m', { ...OTHER_RECORD, name: 'Suscinio', lat: 47.513 }],
   ])('updates the place with %s', async (description, record) => {
     const { placeId } = await importRecord({ ...RECORD, wikidataId: 'Q1' });
-    expect(await importRecord(record)).toEqual({ placeId, outcome: 'updated' });
+    expect(await importRecord(record)).toEqual({ placeId, country: 'FR', outcome: 'updated' });
   });
 
   test.each([
@@ -145,6 +145,7 @@ describe('importPlaces', () => {
       const { placeId } = await importRecord(BEACH);
       expect(await importRecord({ ...BEACH, lat: 47.502 })).toEqual({
         placeId,
+        country: 'FR',
         outcome: 'updated',
       });
     });
