@@ -8,6 +8,7 @@ function selectName(placeNames, country) {
 test.each([
   ['FR', 'Vannes Cathedral', 'Cathédrale Saint-Pierre'],
   ['FR', 'Gadagne (museums)', 'Musées Gadagne'],
+  ['FR', 'Choranche cave', 'Grotte de Choranche'],
   ['DE', 'Church of Our Lady', 'Frauenkirche'],
   ['CH', 'Chillon Castle', 'Château de Chillon'],
   ['ES', 'Montjuïc Castle', 'Castell de Montjuïc'],
@@ -20,7 +21,6 @@ test.each([
   ['DE', 'Deutsches Museum', 'Musée allemand'],
   ['DE', 'Europa-Park', 'Freizeitpark Rust'],
   ['BE', 'Museum Plantin-Moretus', 'Musée Plantin-Moretus'],
-  ['FR', 'Cave des Roches', 'Grotte de Bourré'],
 ])('in %s, keeps "%s", whose English word is also a local one', (country, name, laterName) => {
   expect(selectName([name, laterName], country)).toBe(name);
 });
