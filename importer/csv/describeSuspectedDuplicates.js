@@ -1,6 +1,8 @@
 import { isDuplicatePlace } from '@embellie/domain/search/similarNames';
 
 const MAX_EXAMPLE_COUNT = 10;
+// Keeps the time linear when a geocoder has put thousands of rows at one position.
+const MAX_COMPARED_ROW_COUNT = 20;
 
 function isSuspectedDuplicate(first, second) {
   const hasOtherWikidataId =
@@ -18,7 +20,7 @@ function listSuspectedPairs(rows) {
     const earlierRows = rowsByPosition.get(position);
     const earlierRow = earlierRows.find(({ record }) => isSuspectedDuplicate(record, row.record));
     if (earlierRow) pairs.push([earlierRow, row]);
-    earlierRows.push(row);
+    if (earlierRows.length < MAX_COMPARED_ROW_COUNT) earlierRows.push(row);
   }
   return pairs;
 }
