@@ -1,6 +1,6 @@
 import { checklistsSlice, guestChecklistsSlice } from '../checklists/store/checklistSlices.js';
 import { contributorSlice } from '../community/store/contributorSlice.js';
-import { refusedReviewsSlice } from '../community/store/refusedReviewsSlice.js';
+import { refusedDraftsSlice } from '../community/store/refusedDraftsSlice.js';
 import { submissionDraftSlice } from '../community/store/submissionDraftSlice.js';
 import { guidanceSlice } from '../directions/guidanceSlice.js';
 import { exploreSlice } from '../explore/exploreSlice.js';
@@ -39,7 +39,7 @@ export const ACCOUNT_SLICES = [
   checklistsSlice,
   contributorSlice,
   submissionDraftSlice,
-  refusedReviewsSlice,
+  refusedDraftsSlice,
 ];
 
 /** Not persisted. */

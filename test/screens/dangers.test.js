@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { seedUserDocument } from '../../dev/community/writeContent.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { readTrailDangers } from '../../src/community/services/readTrailDangers.js';
 import { createStoredCopies } from '../../src/store/createStoredCopies.js';
+import { getDatabase } from '../../functions/shared/firestore.js';
 import { createContributor, seedDangerReport } from '../support/community.js';
 import {
   listOwnDocuments,
+  openProfileRow,
   addPlatformSuffix,
   PLATFORM_LON_OFFSET,
+  pressControl,
   renderAsContributor,
   setConnected,
 } from '../support/communityScreens.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { readStored } from '../support/readStored.js';
-import { openPlace, pressButton, renderApp, restartApp } from '../support/renderApp.js';
+import { fillField, openPlace, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { createNorthwardSegment } from '../support/tracks.js';
 import { createTripFixture } from '../support/tripFixtures.js';
@@ -181,6 +185,55 @@ test('queues a report made offline, at the point of the track nearest to the pin
       { type: 'closed', lon: expect.closeTo(atKm2.lon, 4) },
     ]),
   );
+});
+
+describe('a report that the server refuses', () => {
+  /** The rules refuse a report from an account whose acceptance of the rules they cannot find. */
+  async function sendRefusedReport() {
+    const { placeId, atKm2 } = await seedNewTrail();
+    const location = createSimulatedLocation({ position: atKm2 });
+    const { services, user } = await renderAsContributor({ location });
+    await openPlace(services, placeId);
+    await pressButton('Report danger');
+    await pressButton('Flooding');
+    await fillField('Note (optional)', 'Use the upper bridge.');
+    await screen.findByRole('button', { name: 'Move the pin' });
+    await getDatabase().doc(`rulesAcceptances/${user.uid}`).delete();
+    await pressButton('Send');
+    await screen.findByText('Your report could not be sent');
+    return { services, user };
+  }
+
+  test('is sent again from the trail, with its note', async () => {
+    const { user } = await sendRefusedReport();
+    await seedUserDocument(user);
+
+    await pressButton(/^Your report could not be sent/);
+    await pressButton('Edit or delete');
+    await pressButton('Edit');
+    await pressButton('Send');
+
+    await waitFor(async () =>
+      expect(await listOwnDocuments('dangerReports', user)).toMatchObject([
+        { type: 'flooding', note: 'Use the upper bridge.' },
+      ]),
+    );
+  });
+
+  test('is deleted from My Contributions', async () => {
+    const { services } = await sendRefusedReport();
+    await restartApp(services);
+    await openProfileRow('My contributions');
+    await pressControl('radio', 'Dangers');
+    await screen.findByText('Use the upper bridge.');
+
+    await pressButton('Edit or delete');
+    await pressButton('Delete');
+    await screen.findByText('Delete this contribution?');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  });
 });
 
 test('counts a confirmation, and offers no second one', async () => {

@@ -1,3 +1,4 @@
+import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import { buildBlock } from '@embellie/domain/community/moderation';
 import sharp from 'sharp';
 import { createUser, fetchIdToken } from '../../dev/backend/users.js';
@@ -43,6 +44,14 @@ export async function seedPhoto(fields, database) {
 export function seedBlock({ uid }, blockedUser) {
   const { path, data } = buildBlock({ uid, blockedUserId: blockedUser.uid, createdAt: new Date() });
   return getDatabase().doc(path).set(data);
+}
+
+/** Records that the user has reached today's limit of `kind`. */
+export function exhaustDailyLimit({ uid }, kind) {
+  const usage = getCurrentUsage(undefined, Date.now());
+  return getDatabase()
+    .doc(`dailyUsage/${uid}`)
+    .set({ ...usage, [kind]: Array(DAILY_LIMITS[kind]).fill('key') });
 }
 
 /** Submits a place with one photo, and returns its id without waiting for the check. */

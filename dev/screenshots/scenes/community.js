@@ -54,7 +54,7 @@ export const scenes = {
     await pressButton(t('community.send'));
     await getDatabase().doc(`users/${user.uid}`).update({ banned: true });
     await preview.setOffline(false);
-    await preview.waitForText(t('reviews.draft.title'));
+    await preview.waitForText(t('contributions.draft.title'));
     await preview.scrollToText(t('photos.emptyTitle'));
     await capture('refused-review');
   },

@@ -1,4 +1,4 @@
-import { createContributor } from '../../../test/support/community.js';
+import { createContributor, exhaustDailyLimit } from '../../../test/support/community.js';
 import { openDemoPlace, signInContributor } from '../communityScenes.js';
 import { DESTINATIONS, seedTrip } from '../seedTrip.js';
 
@@ -50,5 +50,28 @@ export const scenes = {
     await capture('picker');
     await pressButton(t('community.position.confirm'));
     await capture('filled');
+  },
+
+  async refusedReport(preview) {
+    const { t, capture, pressButton, pressText } = preview;
+    const user = await signInContributor(preview);
+    await exhaustDailyLimit(user, 'dangerReport');
+    await openDemoPlace(preview, TRAIL_NAME);
+    await pressButton(t('dangers.report'));
+    await pressButton(t('dangers.types.flooding'));
+    await pressButton(t('community.position.choose'));
+    await preview.waitUntilIdle();
+    await preview.page.mouse.click(200, 400);
+    await pressButton(t('community.position.confirm'));
+    await preview.fillField(t('dangers.note'), 'Demo 1');
+    await pressButton(t('community.send'));
+    await preview.scrollToText(t('dangers.draft.bannerTitle', { count: 1 }));
+    await preview.scrollBy(-900);
+    await capture('refused-banner');
+    await pressText(t('dangers.draft.bannerTitle', { count: 1 }));
+    await capture('refused-list');
+    await pressButton(t('contributions.menu'));
+    await pressText(t('contributions.edit'));
+    await capture('refused-form');
   },
 };

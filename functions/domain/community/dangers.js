@@ -21,6 +21,11 @@ export function isDangerActive({ status, expiresAt }, now) {
   return status === 'open' && now < expiresAt;
 }
 
+/** Whether a new report of a danger seen at `seenAt` would already have expired at `now`. */
+export function hasSightingExpired(seenAt, now) {
+  return now >= computeDangerExpiry({ createdAt: seenAt, confirmCount: 0 });
+}
+
 /** A confirmation vouches for the report as it was written. */
 export function isDangerEditable({ status, confirmCount }) {
   return status === 'open' && confirmCount === 0;

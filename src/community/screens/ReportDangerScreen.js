@@ -16,11 +16,16 @@ import { colors } from '../../ui/theme.js';
 import { useToast } from '../../ui/ToastProvider.js';
 import { ChoiceField } from '../components/ChoiceField.js';
 import { DangerPositionField } from '../components/dangers/DangerPositionField.js';
+import { SightingNotice } from '../components/dangers/SightingNotice.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { createValidator } from '../createValidator.js';
 import { DANGER_ICONS } from '../dangerStyles.js';
 import { usePlaceName } from '../hooks/usePlaceName.js';
-import { addDangerReport, editDangerReport } from '../store/contributionActions.js';
+import {
+  addDangerReport,
+  editDangerReport,
+  resendDangerReport,
+} from '../store/contributionActions.js';
 
 const EMPTY_REPORT = { type: '', note: '', lat: null, lon: null };
 
@@ -28,28 +33,38 @@ const validateReport = createValidator(
   dangerReportSchema.concat(submissionSchema.pick(['lat', 'lon'])),
 );
 
-/** Route params: `placeId`, and the own `report` whose type and note to edit, if any. */
+/**
+ * Route params: `placeId`, and optionally the own `report` whose type and note to edit, or the
+ * refused `draft` to send again.
+ */
 export function ReportDangerScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const { placeId, report } = route.params;
+  const { placeId, report, draft } = route.params;
   const placeName = usePlaceName(placeId);
 
   async function saveReport(values) {
-    dispatch(report ? editDangerReport(report, values) : addDangerReport(placeId, values));
+    if (report) dispatch(editDangerReport(report, values));
+    else if (draft) dispatch(resendDangerReport(draft, values));
+    else dispatch(addDangerReport(placeId, values));
     showToast({ message: isOnline ? t('dangers.sent') : t('community.queued') });
     return true;
   }
 
   return (
-    <Formik initialValues={report ?? EMPTY_REPORT} validate={validateReport} onSubmit={saveReport}>
+    <Formik
+      initialValues={report ?? draft ?? EMPTY_REPORT}
+      validate={validateReport}
+      onSubmit={saveReport}
+    >
       <FormScreen
         title={t('dangers.report')}
         subtitle={placeName}
         submitLabel={t('community.send')}
       >
+        {draft && <SightingNotice seenAt={draft.seenAt} />}
         <ChoiceField
           name="type"
           label={t('dangers.type')}

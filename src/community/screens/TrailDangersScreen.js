@@ -8,11 +8,13 @@ import { Footer } from '../../ui/Footer.js';
 import { layout } from '../../ui/layout.js';
 import { Screen } from '../../ui/Screen.js';
 import { ScreenHeader } from '../../ui/ScreenHeader.js';
+import { RefusedDangerCard } from '../components/contributions/RefusedDangerCard.js';
 import { DangerCard } from '../components/dangers/DangerCard.js';
 import { DangerMarkers } from '../components/dangers/DangerMarkers.js';
 import { ReportDangerButton } from '../components/dangers/ReportDangerButton.js';
 import { LiveList } from '../components/LiveList.js';
 import { usePlaceName } from '../hooks/usePlaceName.js';
+import { useRefusedDrafts } from '../hooks/useRefusedDrafts.js';
 import { useTrailDangers } from '../hooks/useTrailDangers.js';
 import { useTrailTrack } from '../hooks/useTrailTrack.js';
 
@@ -22,6 +24,7 @@ export function TrailDangersScreen({ navigation, route }) {
   const { placeId } = route.params;
   const { segments, profile, coordinates, isLoop } = useTrailTrack(placeId);
   const dangers = useTrailDangers(placeId, profile);
+  const drafts = useRefusedDrafts('dangerReport', placeId);
   const placeName = usePlaceName(placeId);
   const dangerBounds = dangers.items.length > 0 ? computeFitBounds(dangers.items) : undefined;
 
@@ -40,22 +43,33 @@ export function TrailDangersScreen({ navigation, route }) {
         list={dangers}
         renderItem={(danger) => <DangerCard danger={danger} now={dangers.now} />}
         header={
-          (coordinates ?? dangerBounds) && (
-            <MapCard isOutdoor fitCoordinates={coordinates} initialBounds={dangerBounds}>
-              {segments && <TrackLayer segments={segments} isLoop={isLoop} />}
-              <DangerMarkers dangers={dangers} />
-            </MapCard>
-          )
+          <>
+            {(coordinates ?? dangerBounds) && (
+              <MapCard isOutdoor fitCoordinates={coordinates} initialBounds={dangerBounds}>
+                {segments && <TrackLayer segments={segments} isLoop={isLoop} />}
+                <DangerMarkers dangers={dangers} />
+              </MapCard>
+            )}
+            {drafts.map((draft) => (
+              <RefusedDangerCard
+                key={draft.id}
+                draft={draft}
+                title={t('contributions.draft.title')}
+              />
+            ))}
+          </>
         }
         empty={
           dangers.staleSince ? (
             <ErrorState isOffline title={t('dangers.uncheckedTitle')} onRetry={dangers.refetch} />
           ) : (
-            <EmptyState
-              icon="check-circle-outline"
-              title={t('dangers.emptyTitle')}
-              message={t('dangers.emptyMessage')}
-            />
+            drafts.length === 0 && (
+              <EmptyState
+                icon="check-circle-outline"
+                title={t('dangers.emptyTitle')}
+                message={t('dangers.emptyMessage')}
+              />
+            )
           )
         }
       />

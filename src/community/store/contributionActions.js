@@ -1,4 +1,8 @@
-import { buildDangerReport, dangerReportSchema } from '@embellie/domain/community/dangers';
+import {
+  buildDangerReport,
+  dangerReportSchema,
+  hasSightingExpired,
+} from '@embellie/domain/community/dangers';
 import {
   buildBlock,
   buildContentReport,
@@ -13,6 +17,7 @@ import {
   toQueuedTimestamp,
 } from '../../store/writeQueueSlice.js';
 import { rulesAccepted } from './contributorSlice.js';
+import { refusedDraftDiscarded } from './refusedDraftsSlice.js';
 
 // Every action here goes through the write queue, so it works without a connection.
 const createdAt = QUEUED_SERVER_TIMESTAMP;
@@ -25,38 +30,62 @@ export const acceptRules = () => (dispatch, getState) => {
   dispatch(enqueueWrite('set', buildRulesAcceptance({ uid, createdAt })));
 };
 
+// The `draft` of a write is what `refusedDraftsSlice` keeps if the server refuses that write.
+function buildReviewDraft(placeId, { rating, text }) {
+  return { id: placeId, targetType: 'review', placeId, rating, text };
+}
+
+function buildDangerDraft({ id, placeId, type, note, lat, lon, seenAt }) {
+  return { id, targetType: 'dangerReport', placeId, type, note, lat, lon, seenAt };
+}
+
 export const addReview = (placeId, values) => (dispatch, getState) => {
   const account = selectAccount(getState());
   const write = buildReview({ account, placeId, ...values, createdAt });
-  const reviewDraft = { placeId, ...values };
-  dispatch(enqueueWrite('create', { ...write, identityFields: ['rating', 'text'], reviewDraft }));
+  const draft = buildReviewDraft(placeId, values);
+  dispatch(enqueueWrite('create', { ...write, identityFields: ['rating', 'text'], draft }));
 };
 
 export const editReview = (review, values) =>
   enqueueWrite('update', {
     ...buildReviewEdit(review, values),
-    reviewDraft: { placeId: review.placeId, ...values },
+    draft: buildReviewDraft(review.placeId, values),
   });
 
+/** `seenAt` is in epoch milliseconds, and defaults to the present. */
 export const addDangerReport =
-  (placeId, values) =>
+  (placeId, values, seenAt) =>
   (dispatch, getState, { services }) => {
-    const report = buildDangerReport({
+    const draft = buildDangerDraft({
       ...values,
       id: services.ids.createUuid(),
-      uid: selectUid(getState()),
       placeId,
-      seenAt: services.clock.now(),
-      toTimestamp: toQueuedTimestamp,
+      seenAt: seenAt ?? services.clock.now(),
     });
-    dispatch(enqueueWrite('create', report));
+    const uid = selectUid(getState());
+    const write = buildDangerReport({ ...draft, uid, toTimestamp: toQueuedTimestamp });
+    dispatch(enqueueWrite('create', { ...write, draft }));
   };
 
 export const editDangerReport = (report, { type, note }) =>
   enqueueWrite('update', {
     path: getTargetPath('dangerReport', report.id),
     data: dangerReportSchema.validateSync({ type, note }),
+    draft: buildDangerDraft({ ...report, type, note, seenAt: report.createdAt }),
   });
+
+/**
+ * Sends a refused `draft` as a new report, because the report of a refused edit can no longer
+ * change. It keeps the time of the sighting, unless that has expired or is in the future.
+ */
+export const resendDangerReport =
+  (draft, values) =>
+  (dispatch, _getState, { services }) => {
+    const now = services.clock.now();
+    const seenAt = hasSightingExpired(draft.seenAt, now) ? now : Math.min(draft.seenAt, now);
+    dispatch(addDangerReport(draft.placeId, values, seenAt));
+    dispatch(refusedDraftDiscarded(draft.id));
+  };
 
 export const deleteContribution = (targetType, targetId) =>
   enqueueWrite('delete', { path: getTargetPath(targetType, targetId) });

@@ -7,8 +7,12 @@ import { ErrorState } from '../../../ui/ErrorState.js';
 import { OfflineNotice } from '../../../ui/OfflineNotice.js';
 import { colors } from '../../../ui/theme.js';
 import { useDescribeDanger } from '../../hooks/useDescribeDanger.js';
+import { useRefusedDrafts } from '../../hooks/useRefusedDrafts.js';
 
-/** The latest of a trail's `dangers`. A failed or stored read is never shown as "no dangers". */
+/**
+ * The latest of a trail's `dangers`, and a link to the user's refused reports. A failed or stored
+ * read is never shown as "no dangers".
+ */
 export function DangerBanner({ dangers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +21,8 @@ export function DangerBanner({ dangers }) {
   const { items, placeId, now, error, staleSince } = dangers;
   const latest = items[0] && describeDanger(items[0], now);
   const otherCount = items.length - 1;
+  const draftCount = useRefusedDrafts('dangerReport', placeId).length;
+  const openDangers = () => navigation.navigate('TrailDangers', { placeId });
 
   return (
     <>
@@ -28,7 +34,16 @@ export function DangerBanner({ dangers }) {
           title={latest.title}
           message={latest.detail}
           action={otherCount > 0 && <Badge label={`+${otherCount}`} />}
-          onPress={() => navigation.navigate('TrailDangers', { placeId })}
+          onPress={openDangers}
+        />
+      )}
+      {draftCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-alert-outline"
+          title={t('dangers.draft.bannerTitle', { count: draftCount })}
+          message={t('dangers.draft.bannerMessage', { count: draftCount })}
+          onPress={openDangers}
         />
       )}
       {staleSince && (

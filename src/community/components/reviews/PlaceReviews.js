@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { Button } from '../../../ui/Button.js';
 import { SectionTitle } from '../../../ui/SectionTitle.js';
 import { Text } from '../../../ui/Text.js';
@@ -8,7 +7,7 @@ import { colors } from '../../../ui/theme.js';
 import { useOpenContributionForm } from '../../hooks/useContributorAction.js';
 import { useOwnReview } from '../../hooks/useOwnReview.js';
 import { usePublicList } from '../../hooks/usePublicList.js';
-import { selectRefusedReviews } from '../../store/refusedReviewsSlice.js';
+import { useRefusedDrafts } from '../../hooks/useRefusedDrafts.js';
 import { OwnReviewCard } from '../contributions/OwnReviewCard.js';
 import { RefusedReviewCard } from '../contributions/RefusedReviewCard.js';
 import { ListStatus } from '../ListStatus.js';
@@ -22,7 +21,7 @@ export function PlaceReviews({ place }) {
   const navigation = useNavigation();
   const list = usePublicList('placeReviews', { placeId: place.id });
   const { review: ownReview } = useOwnReview(place.id);
-  const draft = useSelector(selectRefusedReviews)[place.id];
+  const [draft] = useRefusedDrafts('review', place.id);
   const openWriteReview = useOpenContributionForm('WriteReview');
   const reviews = list.items.filter(({ id }) => id !== ownReview?.id);
   const isEmpty = list.isLoaded && [...reviews, ownReview, draft].filter(Boolean).length === 0;
@@ -36,7 +35,7 @@ export function PlaceReviews({ place }) {
         onAction={reviews.length > PREVIEW_COUNT && openAllReviews}
       />
       {ownReview && <OwnReviewCard review={ownReview} title={t('reviews.yours')} />}
-      {draft && <RefusedReviewCard draft={draft} title={t('reviews.draft.title')} />}
+      {draft && <RefusedReviewCard draft={draft} title={t('contributions.draft.title')} />}
       {reviews.slice(0, PREVIEW_COUNT).map((review) => (
         <ReviewCard key={review.id} review={review} />
       ))}

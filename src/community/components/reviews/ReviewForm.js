@@ -1,15 +1,15 @@
 import { MAX_REVIEW_LENGTH, reviewSchema } from '@embellie/domain/community/reviews';
 import { Formik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useIsOnline } from '../../../store/useIsOnline.js';
 import { FormTextField } from '../../../ui/FormTextField.js';
 import { Text } from '../../../ui/Text.js';
 import { useToast } from '../../../ui/ToastProvider.js';
 import { createValidator } from '../../createValidator.js';
 import { usePlaceName } from '../../hooks/usePlaceName.js';
+import { useRefusedDrafts } from '../../hooks/useRefusedDrafts.js';
 import { addReview, editReview } from '../../store/contributionActions.js';
-import { selectRefusedReviews } from '../../store/refusedReviewsSlice.js';
 import { ApprovalNotice } from '../ApprovalNotice.js';
 import { FormScreen } from '../FormScreen.js';
 import { RatingField } from './RatingField.js';
@@ -23,7 +23,7 @@ export function ReviewForm({ placeId, review }) {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const placeName = usePlaceName(placeId);
-  const draft = useSelector(selectRefusedReviews)[placeId];
+  const [draft] = useRefusedDrafts('review', placeId);
   const { rating, text } = draft ?? review ?? { rating: 0, text: '' };
 
   async function saveReview(values) {
