@@ -2,8 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
- * Wraps an `action` that has a precondition. Unless `isAllowed`, the wrapper opens `screenName`,
- * and runs `action` with the same arguments if the user returns to this screen allowed.
+ * Wraps an `action` that has a precondition. Unless `isAllowed`, the wrapper opens `screenName`
+ * with the route param `isGate`, and runs `action` with the same arguments if the user returns to
+ * this screen allowed.
  */
 export function useGatedAction(action, isAllowed, screenName) {
   const navigation = useNavigation();
@@ -23,6 +24,6 @@ export function useGatedAction(action, isAllowed, screenName) {
   return (...actionArguments) => {
     if (isAllowed) return action(...actionArguments);
     pendingArguments.current = actionArguments;
-    return navigation.navigate(screenName);
+    return navigation.navigate(screenName, { isGate: true });
   };
 }

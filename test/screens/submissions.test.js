@@ -1,6 +1,7 @@
 import { writeGpx } from '@embellie/domain/gpx';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createUser } from '../../dev/backend/users.js';
+import { seedUserDocument } from '../../dev/community/writeContent.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { getDatabase } from '../../functions/shared/firestore.js';
 import { setAiOutcome } from '../support/aiCheck.js';
@@ -83,6 +84,20 @@ test('asks for the community rules before a first contribution', async () => {
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
   await waitFor(async () => expect(await readStored(`rulesAcceptances/${user.uid}`)).toBeDefined());
+});
+
+test('opens the form when an earlier acceptance is read during the press', async () => {
+  const account = await createUser({ displayName: 'New' });
+  const { services } = await renderAt(getValley(2), { user: account });
+  // The handler of a press that began before the acceptance was read.
+  const { onPress } = screen.UNSAFE_getByProps({ title: 'Submit a place' }).props;
+  await seedUserDocument({ uid: account.uid, displayName: 'New' });
+  const acceptanceKey = `embellie/${account.uid}/contributor/hasAcceptedRules`;
+  await waitFor(async () => expect(await services.storage.getItem(acceptanceKey)).toBe('true'));
+
+  await act(async () => onPress());
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
 });
 
 test('names each missing field, the consent to the AI check included', async () => {

@@ -25,12 +25,13 @@ const RULES = [
 ];
 
 /** Shows the rules. Accepting them returns to the screen that asked. */
-export function CommunityRulesScreen({ navigation }) {
+export function CommunityRulesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const account = useAccount();
   const { hasAcceptedRules } = useSelector(selectContributor);
-  const [isAsking] = useState(Boolean(account) && !hasAcceptedRules);
+  // An earlier acceptance can be read between the press on a gated action and the first render.
+  const [isAsking] = useState(Boolean(account) && (route.params?.isGate || !hasAcceptedRules));
 
   useEffect(() => {
     if (isAsking && hasAcceptedRules) navigation.goBack();
