@@ -103,10 +103,9 @@ export function reportContent({ uid }, fields, database = getDatabase()) {
 
 /** Stores `images` as uploads, then the submission of the place `values`. Returns its id. */
 export async function seedSubmission(
-  { author, images, segments, language = 'en', ...values },
+  { author, images, placeId = randomUUID(), segments, language = 'en', ...values },
   database = getDatabase(),
 ) {
-  const placeId = randomUUID();
   const expiresAt = new Date(Date.now() + ABANDONED_UPLOAD_MS);
   const upload = { placeId, author, source: 'submission', expiresAt };
   const photoIds = await Promise.all(

@@ -26,6 +26,11 @@ function buildBatch(db, writes) {
   return batch;
 }
 
+/** Whether the documents `stored` and `data` agree on `fields`, which hold scalars or flat lists. */
+export function hasFieldValues(stored, data, fields) {
+  return fields.every((field) => shallowEqual(stored[field], data[field]));
+}
+
 /**
  * The rules refuse a second `create`, which is what a resend after a lost acknowledgement is. Where
  * another write can have taken the same path, the write's `identityFields` tell the two apart.
@@ -35,10 +40,7 @@ async function isAlreadyCommitted(db, writes) {
   if (!createWrite) return false;
   const { path, data, identityFields = [] } = createWrite;
   const snapshot = await getDocFromServer(doc(db, path));
-  return (
-    snapshot.exists() &&
-    identityFields.every((field) => shallowEqual(snapshot.get(field), data[field]))
-  );
+  return snapshot.exists() && hasFieldValues(snapshot.data(), data, identityFields);
 }
 
 /** Commits one write queue entry as the account `uid`. The SDK waits out a lost connection. */

@@ -1,5 +1,10 @@
+import assert from 'node:assert/strict';
 import { writeGpx } from '@embellie/domain/gpx';
+import { waitUntil } from '../../../test/support/backend.js';
+import { readStored } from '../../../test/support/readStored.js';
 import { createNorthwardSegment } from '../../../test/support/tracks.js';
+import { drawPhoto } from '../../community/drawPhoto.js';
+import { seedSubmission } from '../../community/writeContent.js';
 import { DEMO_LOGIN } from '../../launcher/demoLogin.js';
 import { chooseFiles, choosePhotos, signInContributor } from '../communityScenes.js';
 import { findDemoPlace } from '../findDemoPlace.js';
@@ -32,6 +37,30 @@ export const scenes = {
     await preview.waitForText(t('photos.progress', { number: 1, photoCount: 3 }));
     await preview.scrollToText(t('submissions.position'));
     await capture('uploading');
+  },
+
+  async publishedVersion(preview) {
+    const { page, t, capture, pressButton, pressText, fillField } = preview;
+    // Far from the demo area, and from this place of an earlier run, which would be a duplicate.
+    const position = { lat: 44 + Math.random(), lon: 2 + Math.random() };
+    const place = { name: 'Demo viewpoint', category: 'viewpoint', ...position };
+    const author = await signInContributor(preview, undefined, { position });
+    await pressText(t('submissions.title'));
+    await fillField(t('submissions.name'), place.name);
+    await pressButton(t('categories.viewpoint'));
+    await choosePhotos(preview, 'viewpoint', 2);
+    await preview.findByRole('checkbox', t('submissions.consent.label')).click();
+    await preview.failFunction('uploadPhoto');
+    const [upload] = await Promise.all([
+      page.waitForRequest(/uploadPhoto/),
+      pressButton(t('submissions.submit')),
+    ]);
+    const { placeId } = upload.postDataJSON().data;
+    await seedSubmission({ author, placeId, images: [await drawPhoto('viewpoint', 0)], ...place });
+    await waitUntil(async () => assert.ok(await readStored(`places/${placeId}`)));
+    await pressButton(t('common.retry'));
+    await preview.waitForText(t('submissions.published.title'));
+    await capture('published-version');
   },
 
   async trail(preview) {

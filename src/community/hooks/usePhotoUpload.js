@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useUploadPhotoMutation } from '../services/contributionsApi.js';
+import { getUploadId } from '../submissionValues.js';
 
 /**
  * Uploads picked photos one at a time. `uploadPhotos` resolves to whether all were stored, and a
@@ -8,21 +9,23 @@ import { useUploadPhotoMutation } from '../services/contributionsApi.js';
 export function usePhotoUpload() {
   const [uploadPhoto, { error, isLoading, originalArgs, reset }] = useUploadPhotoMutation();
   const [uploadedIds, setUploadedIds] = useState([]);
+  const isUploaded = (photo) => !photo.isLocal || uploadedIds.includes(getUploadId(photo));
 
   /** `target` is `{ placeId, challengeId? }`. */
   async function uploadPhotos(photos, target) {
-    for (const { id, isLocal } of photos) {
-      if (!isLocal || uploadedIds.includes(id)) continue;
-      if ((await uploadPhoto({ ...target, photoId: id })).error) return false;
-      setUploadedIds((ids) => [...ids, id]);
+    for (const photo of photos) {
+      if (isUploaded(photo)) continue;
+      const photoId = getUploadId(photo);
+      if ((await uploadPhoto({ ...target, photoId, fileId: photo.id })).error) return false;
+      setUploadedIds((ids) => [...ids, photoId]);
     }
     return true;
   }
 
   /** Returns 'uploaded', 'uploading', 'failed' or 'waiting'. */
-  function getPhotoStatus({ id, isLocal }) {
-    if (!isLocal || uploadedIds.includes(id)) return 'uploaded';
-    if (originalArgs?.photoId !== id) return 'waiting';
+  function getPhotoStatus(photo) {
+    if (isUploaded(photo)) return 'uploaded';
+    if (originalArgs?.fileId !== photo.id) return 'waiting';
     return error ? 'failed' : 'uploading';
   }
 

@@ -12,6 +12,7 @@ import { UploadProgress } from '../components/photos/UploadProgress.js';
 import { RequestErrorBanner } from '../components/RequestErrorBanner.js';
 import { DraftStatus } from '../components/submissions/DraftStatus.js';
 import { DuplicateSheet } from '../components/submissions/DuplicateSheet.js';
+import { PublishedVersionSheet } from '../components/submissions/PublishedVersionSheet.js';
 import { SubmissionFields } from '../components/submissions/SubmissionFields.js';
 import { createValidator } from '../createValidator.js';
 import { useSendSubmission } from '../hooks/useSendSubmission.js';
@@ -72,6 +73,7 @@ export function SubmitPlaceScreen({ account, navigation, route }) {
         >
           <SubmissionFields upload={sender.upload} center={center} />
           <DuplicateSheet place={sender.duplicate} onClose={sender.dismissDuplicate} />
+          <PublishedVersionSheet prompt={sender.publishedPrompt} />
         </FormScreen>
       )}
     </Formik>

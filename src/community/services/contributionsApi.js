@@ -1,6 +1,8 @@
 import { getTargetPath } from '@embellie/domain/community/moderation';
+import { waitForPendingWrites } from 'firebase/firestore';
 import { callFunction } from '../../services/callFunction.js';
 import { commitWrites } from '../../services/commitWrites.js';
+import { readDocument } from '../../services/readFirestore.js';
 import { createRequestError } from '../../services/requestErrors.js';
 import { api } from '../../store/api.js';
 import { selectUid } from '../../store/sessionSlice.js';
@@ -13,10 +15,20 @@ function commitWrite({ firebase }, { getState }, write) {
   return commitWrites(firebase, selectUid(getState()), [write]);
 }
 
-async function uploadPhoto(services, parameters) {
-  const imageBase64 = await services.picker.readPhotoBase64(parameters.photoId);
+/** Returns the stored submission, or null. The SDK keeps sending a write that has timed out. */
+async function readSubmission(services, placeId) {
+  await services.firebase.auth.authStateReady();
+  await waitForPendingWrites(services.firebase.db);
+  return readDocument(services, getTargetPath('submission', placeId)).catch((error) => {
+    if (error.code !== 'not-found') throw error;
+    return null;
+  });
+}
+
+async function uploadPhoto(services, { fileId, ...parameters }) {
+  const imageBase64 = await services.picker.readPhotoBase64(fileId);
   if (!imageBase64) {
-    const error = createRequestError('not-found', `No file for photoId ${parameters.photoId}`);
+    const error = createRequestError('not-found', `No file for fileId ${fileId}`);
     throw Object.assign(error, { details: { reason: 'photoMissing' } });
   }
   return callFunction(services, 'uploadPhoto', { ...parameters, imageBase64 }, UPLOAD_TIMEOUT_MS);
@@ -32,6 +44,7 @@ export const {
   useSendWriteMutation,
   useSendVoteMutation,
   useUploadPhotoMutation,
+  useReadSubmissionMutation,
   usePrecheckSubmissionMutation,
   useModerateContentMutation,
   useSetModeratorRoleMutation,
@@ -53,6 +66,10 @@ export const {
         send: (services) => uploadPhoto(services, parameters),
         timeoutMs: UPLOAD_TIMEOUT_MS,
       }),
+    }),
+    // A mutation, because its result must never come from the cache.
+    readSubmission: build.mutation({
+      query: (placeId) => ({ send: (services) => readSubmission(services, placeId) }),
     }),
     precheckSubmission: build.mutation({ query: createCallRequest('precheckSubmission') }),
     moderateContent: build.mutation({
