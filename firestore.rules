@@ -206,7 +206,7 @@ service cloud.firestore {
     }
 
     function isVoter() {
-      return isContributor() && request.auth.token.get('email_verified', false);
+      return isAuthor() && request.auth.token.get('email_verified', false);
     }
 
     function isModerator() {

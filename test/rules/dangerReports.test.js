@@ -118,13 +118,16 @@ describe('a stored report', () => {
 describe('confirming a report', () => {
   const confirmAs = (uid) =>
     createAs(uid, buildDangerConfirmation({ uid, reportId: 'tree', createdAt: serverTimestamp() }));
-  beforeEach(() => seed(REPORT));
+  beforeEach(() => Promise.all([seed(REPORT), acceptRules('other'), acceptRules('unverified')]));
 
   test('allows another verified user', () => assertSucceeds(confirmAs('other')));
 
   test('denies its author', () => assertFails(confirmAs('owner')));
 
   test('denies an unverified user', () => assertFails(confirmAs('unverified')));
+
+  test('denies a user who has not accepted the community rules', () =>
+    assertFails(confirmAs('newcomer')));
 
   test('denies a second confirmation', async () => {
     await confirmAs('other');

@@ -4,7 +4,8 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 import { setUpCommunityRules, withFields } from '../support/setUpCommunityRules.js';
 
-const { seed, seedDocument, banUser, createAs, deleteAs, getAs, listAs } = setUpCommunityRules();
+const { seed, seedDocument, acceptRules, banUser, createAs, deleteAs, getAs, listAs } =
+  setUpCommunityRules();
 
 const PHOTO = { userId: 'author', source: 'community', status: 'pending', challengeId: null };
 const ENTRY = { ...PHOTO, status: 'published', challengeId: getChallenge(Date.now()).id };
@@ -16,12 +17,17 @@ function createVote(uid, targetType = 'photo', value = 'approve') {
 
 const voteAs = (uid, ...details) => createAs(uid, createVote(uid, ...details));
 
+beforeEach(() => Promise.all(['voter', 'unverified', 'author', 'other'].map(acceptRules)));
+
 describe('on a pending photo', () => {
   beforeEach(() => seedDocument('photos/item', PHOTO));
 
   test('allows a verified user', () => assertSucceeds(voteAs('voter')));
 
   test('denies an unverified user', () => assertFails(voteAs('unverified')));
+
+  test('denies a user who has not accepted the community rules', () =>
+    assertFails(voteAs('newcomer')));
 
   test('denies its author', () => assertFails(voteAs('author')));
 

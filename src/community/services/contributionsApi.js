@@ -1,4 +1,4 @@
-import { getTargetPath } from '@embellie/domain/community/moderation';
+import { getRulesAcceptancePath, getTargetPath } from '@embellie/domain/community/moderation';
 import { waitForPendingWrites } from 'firebase/firestore';
 import { callFunction } from '../../services/callFunction.js';
 import { commitWrites } from '../../services/commitWrites.js';
@@ -6,13 +6,22 @@ import { readDocument } from '../../services/readFirestore.js';
 import { createRequestError } from '../../services/requestErrors.js';
 import { api } from '../../store/api.js';
 import { selectUid } from '../../store/sessionSlice.js';
+import { selectUnsentWrites } from '../../store/writeQueueSlice.js';
 import { refreshStaleToken } from './refreshStaleToken.js';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 const MODERATION_TIMEOUT_MS = 60_000;
 
-function commitWrite({ firebase }, { getState }, write) {
-  return commitWrites(firebase, selectUid(getState()), [write]);
+/**
+ * `write` bypasses the queue, which can still hold the acceptance of the community rules that the
+ * server requires. That is sent first; the queue then repeats it harmlessly.
+ */
+async function commitWrite({ firebase }, { getState }, write) {
+  const uid = selectUid(getState());
+  const acceptancePath = getRulesAcceptancePath(uid);
+  const acceptance = selectUnsentWrites(getState()).find(({ path }) => path === acceptancePath);
+  if (acceptance) await commitWrites(firebase, uid, [acceptance]);
+  await commitWrites(firebase, uid, [write]);
 }
 
 /** Returns the stored submission, or null. The SDK keeps sending a write that has timed out. */
