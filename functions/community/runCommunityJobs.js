@@ -1,5 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { resumeDeletions } from '../accounts/accountDeletion.js';
+import { resumeWithdrawals } from '../moderation/withdrawUnreviewedContent.js';
 import { deleteExpiredPhotos } from '../photos/photoStore.js';
 import { getAdminApp, getDatabase } from '../shared/firestore.js';
 import { settleTasks } from '../shared/settleTasks.js';
@@ -15,6 +16,7 @@ const JOBS = [
   openChallenge,
   closePastChallenges,
   resumeDeletions,
+  resumeWithdrawals,
 ];
 
 export function runJobs() {

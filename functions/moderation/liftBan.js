@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { getUserReference } from '../accounts/access.js';
 import { findAccount } from '../accounts/findAccount.js';
 import { createRefusal } from '../shared/createRefusal.js';
@@ -11,7 +12,7 @@ export async function liftBan({ database, auth }, email) {
     if (!user.get('banned')) {
       throw createRefusal('failed-precondition', 'notBanned', `'${email}' is not banned.`);
     }
-    transaction.update(user.ref, { banned: false });
+    transaction.update(user.ref, { banned: false, isWithdrawalPending: FieldValue.delete() });
     recordAction(transaction, database, {
       moderatorId: null,
       action: 'unban',

@@ -47,7 +47,7 @@ async function applyDecision(context, decision, revision) {
   const author = decision.action === 'ban' && (await readBannableAuthor(context, item));
 
   await (decision.action === 'publish' ? publishItem : rejectItem)(context, item, decision);
-  if (author) writeUserFields(transaction, author, { banned: true });
+  if (author) writeUserFields(transaction, author, { banned: true, isWithdrawalPending: true });
   reports.forEach(({ ref }) => transaction.update(ref, { status: 'resolved' }));
   transaction.delete(getQueueReference(database, decision));
   recordAction(transaction, database, { ...decision, ...describeItem(item) });

@@ -8,6 +8,7 @@ import {
   createUser,
   getAdminAuth,
   getDatabase,
+  runScheduledFunction,
   waitUntil,
 } from '../support/backend.js';
 import { createContributor, reportContent, seedPhoto, seedReview } from '../support/community.js';
@@ -104,6 +105,19 @@ describe('a reported photo', () => {
     await callFunction('setModeratorRole', revocation, moderator);
     await expectRefusal(moderate('reject', formerModerator), 'notModerator');
   });
+});
+
+test('the schedule finishes the withdrawal of a banned user', async () => {
+  const author = await createContributor();
+  const photoId = await seedPhoto({ placeId: randomUUID(), author });
+  const ban = { banned: true, isWithdrawalPending: true };
+  await getDatabase().doc(`users/${author.uid}`).update(ban);
+
+  await runScheduledFunction('runCommunityJobs');
+
+  await waitUntil(async () =>
+    expect((await readStored(`photos/${photoId}`)).status).toBe('rejected'),
+  );
 });
 
 describe('lifting a ban', () => {
