@@ -69,6 +69,18 @@ describe('the pre-check', () => {
     await seedCatalogue({ places: [{ ...place, lat: place.lat + 0.0018 }] });
     expect(await callFunction('precheckSubmission', place, author)).toEqual({ duplicate: null });
   });
+
+  test("returns the caller's submission of a placeId", async () => {
+    const placeId = await submitPlace(author, place);
+    const { submission } = await callFunction('precheckSubmission', { ...place, placeId }, author);
+    expect(submission).toMatchObject({ ...place, placeId, revision: 1 });
+  });
+
+  test("does not return another user's submission", async () => {
+    const placeId = await submitPlace(moderator, place);
+    const { submission } = await callFunction('precheckSubmission', { ...place, placeId }, author);
+    expect(submission).toBeNull();
+  });
 });
 
 describe('a rejected submission', () => {

@@ -22,7 +22,10 @@ export const CALLABLE_PARAMETERS = {
     required: { targetType: 'photo', targetId: 'photo-1', action: 'publish' },
     optional: { revision: 1, note: 'Checked.' },
   },
-  precheckSubmission: { required: { ...POSITION, name: 'Test lake', category: 'lake' } },
+  precheckSubmission: {
+    required: { ...POSITION, name: 'Test lake', category: 'lake' },
+    optional: { placeId: 'lake' },
+  },
   searchPlaces: {
     required: { ...AREA, sortBy: 'distance' },
     optional: {

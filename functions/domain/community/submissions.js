@@ -15,6 +15,17 @@ export const MAX_TRACK_LENGTH = 200_000;
 /** After this many checks without a verdict, a moderator sees the submission. */
 export const STALLED_ATTEMPT_COUNT = 5;
 
+/** The fields that tell whether two versions of a submission describe the place alike. */
+export const SUBMISSION_CONTENT_FIELDS = [
+  'name',
+  'category',
+  'lat',
+  'lon',
+  'description',
+  'photoIds',
+  'track',
+];
+
 const MAX_TRACK_POINT_COUNT = 10_000;
 const FIRST_RETRY_DELAY_MS = 2 * millisecondsInMinute;
 const MAX_RETRY_DELAY_MS = 6 * millisecondsInHour;

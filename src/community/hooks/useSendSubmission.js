@@ -1,4 +1,9 @@
-import { buildSubmission, buildSubmissionEdit } from '@embellie/domain/community/submissions';
+import {
+  buildSubmission,
+  buildSubmissionEdit,
+  SUBMISSION_CONTENT_FIELDS,
+} from '@embellie/domain/community/submissions';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { hasFieldValues } from '../../services/commitWrites.js';
@@ -6,16 +11,12 @@ import { useServices } from '../../services/ServicesContext.js';
 import { QUEUED_SERVER_TIMESTAMP } from '../../store/writeQueueSlice.js';
 import {
   usePrecheckSubmissionMutation,
-  useReadSubmissionMutation,
   useSendWriteMutation,
 } from '../services/contributionsApi.js';
 import { draftCleared } from '../store/submissionDraftSlice.js';
 import { listNewPhotos, reassignPhotos, toSubmissionContent } from '../submissionValues.js';
 import { usePhotoUpload } from './usePhotoUpload.js';
 import { usePrompt } from './usePrompt.js';
-
-// A submission counts as sent only if the server has the form's current values of these fields.
-const IDENTITY_FIELDS = ['name', 'category', 'lat', 'lon', 'description', 'photoIds', 'track'];
 
 /**
  * Sends the values of Submit Place, as a new submission or as an edit of `editedSubmission`.
@@ -28,7 +29,7 @@ export function useSendSubmission(uid, editedSubmission) {
   const dispatch = useDispatch();
   const upload = usePhotoUpload();
   const publishedPrompt = usePrompt();
-  const [readSubmission, read] = useReadSubmissionMutation();
+  const [shownDuplicate, setShownDuplicate] = useState(null);
   const [precheckSubmission, precheck] = usePrecheckSubmissionMutation();
   const [sendWrite, write] = useSendWriteMutation();
 
@@ -37,31 +38,33 @@ export function useSendSubmission(uid, editedSubmission) {
     if (submission) return { type: 'update', ...buildSubmissionEdit(submission, content) };
     const createdAt = QUEUED_SERVER_TIMESTAMP;
     const creation = buildSubmission({ uid, placeId: values.placeId, createdAt, ...content });
-    return { type: 'create', ...creation, identityFields: IDENTITY_FIELDS };
+    return { type: 'create', ...creation, identityFields: SUBMISSION_CONTENT_FIELDS };
   }
 
-  /** Runs the duplicate check, uploads the photos, then edits `submission` or creates one. */
-  async function sendValues(values, submission) {
-    const submissionWrite = buildWrite(values, submission);
-    const { name, category, lat, lon } = submissionWrite.data;
-    const { data, error } = await precheckSubmission({ name, category, lat, lon });
-    if (error || data.duplicate) return false;
+  /** Unless there is a `duplicate`, uploads the photos, then edits `submission` or creates one. */
+  async function sendValues(values, { submission, duplicate }) {
+    if (duplicate) {
+      setShownDuplicate(duplicate);
+      return false;
+    }
     if (!(await upload.uploadPhotos(values.photos, { placeId: values.placeId }))) return false;
-    return !(await sendWrite(submissionWrite)).error;
+    return !(await sendWrite(buildWrite(values, submission))).error;
   }
 
-  function sendUnderNewId(values, form) {
+  function sendUnderNewId(values, { duplicate }, form) {
+    if (duplicate) return sendValues(values, { duplicate });
     const newValues = reassignPhotos(values, values.photos, ids.createUuid());
     form.setValues(newValues);
-    return sendValues(newValues);
+    return sendValues(newValues, {});
   }
 
   /** A published submission cannot be edited, so the user decides what becomes of the changes. */
-  async function sendAfterPublication(values, submission, form) {
+  async function sendAfterPublication(values, check, form) {
+    const { submission } = check;
     const { placeId } = submission;
     const newPhotos = listNewPhotos(values.photos, submission);
     const choice = await publishedPrompt.askUser({ submission, newPhotoCount: newPhotos.length });
-    if (choice === 'submitAnother') return sendUnderNewId(values, form);
+    if (choice === 'submitAnother') return sendUnderNewId(values, check, form);
     if (choice !== 'keepPublished') return false;
 
     const newValues = reassignPhotos(values, newPhotos, placeId);
@@ -69,20 +72,22 @@ export function useSendSubmission(uid, editedSubmission) {
     return upload.uploadPhotos(listNewPhotos(newValues.photos, submission), { placeId });
   }
 
-  function sendChanges(values, stored, form) {
-    if (stored && hasFieldValues(stored, buildWrite(values).data, IDENTITY_FIELDS)) return true;
-    if (editedSubmission) return sendValues(values, stored ?? editedSubmission);
-    if (stored?.status === 'rejected') return sendUnderNewId(values, form);
-    if (stored?.status === 'published') return sendAfterPublication(values, stored, form);
-    return sendValues(values, stored);
+  /** `check` is the response of `precheckSubmission`. */
+  function sendChanges(values, check, form) {
+    const { submission } = check;
+    if (!submission) return sendValues(values, { ...check, submission: editedSubmission });
+    if (hasFieldValues(submission, buildWrite(values).data, SUBMISSION_CONTENT_FIELDS)) return true;
+    if (editedSubmission || submission.status === 'pending') return sendValues(values, check);
+    if (submission.status === 'rejected') return sendUnderNewId(values, check, form);
+    return sendAfterPublication(values, check, form);
   }
 
   async function sendSubmission(values, form) {
-    precheck.reset();
     upload.clearError();
     write.reset();
-    const { data: stored, error } = await readSubmission(values.placeId);
-    if (error || !(await sendChanges(values, stored, form))) return false;
+    const { placeId, name, category, lat, lon } = buildWrite(values).data;
+    const { data: check, error } = await precheckSubmission({ placeId, name, category, lat, lon });
+    if (error || !(await sendChanges(values, check, form))) return false;
     if (!editedSubmission) dispatch(draftCleared());
     return true;
   }
@@ -91,8 +96,8 @@ export function useSendSubmission(uid, editedSubmission) {
     sendSubmission,
     upload,
     publishedPrompt,
-    error: read.error ?? precheck.error ?? upload.error ?? write.error,
-    duplicate: precheck.data?.duplicate,
-    dismissDuplicate: precheck.reset,
+    error: precheck.error ?? upload.error ?? write.error,
+    duplicate: shownDuplicate,
+    dismissDuplicate: () => setShownDuplicate(null),
   };
 }

@@ -2,7 +2,6 @@ import { getRulesAcceptancePath, getTargetPath } from '@embellie/domain/communit
 import { waitForPendingWrites } from 'firebase/firestore';
 import { callFunction } from '../../services/callFunction.js';
 import { commitWrites } from '../../services/commitWrites.js';
-import { readDocument } from '../../services/readFirestore.js';
 import { createRequestError } from '../../services/requestErrors.js';
 import { api } from '../../store/api.js';
 import { selectUid } from '../../store/sessionSlice.js';
@@ -24,14 +23,10 @@ async function commitWrite({ firebase }, { getState }, write) {
   await commitWrites(firebase, uid, [write]);
 }
 
-/** Returns the stored submission, or null. The SDK keeps sending a write that has timed out. */
-async function readSubmission(services, placeId) {
-  await services.firebase.auth.authStateReady();
+/** The SDK keeps sending a write that has timed out, and the response must include its effect. */
+async function precheckSubmission(services, parameters) {
   await waitForPendingWrites(services.firebase.db);
-  return readDocument(services, getTargetPath('submission', placeId)).catch((error) => {
-    if (error.code !== 'not-found') throw error;
-    return null;
-  });
+  return callFunction(services, 'precheckSubmission', parameters);
 }
 
 async function uploadPhoto(services, { fileId, ...parameters }) {
@@ -53,7 +48,6 @@ export const {
   useSendWriteMutation,
   useSendVoteMutation,
   useUploadPhotoMutation,
-  useReadSubmissionMutation,
   usePrecheckSubmissionMutation,
   useModerateContentMutation,
   useSetModeratorRoleMutation,
@@ -76,11 +70,9 @@ export const {
         timeoutMs: UPLOAD_TIMEOUT_MS,
       }),
     }),
-    // A mutation, because its result must never come from the cache.
-    readSubmission: build.mutation({
-      query: (placeId) => ({ send: (services) => readSubmission(services, placeId) }),
+    precheckSubmission: build.mutation({
+      query: (parameters) => ({ send: (services) => precheckSubmission(services, parameters) }),
     }),
-    precheckSubmission: build.mutation({ query: createCallRequest('precheckSubmission') }),
     moderateContent: build.mutation({
       query: createCallRequest('moderateContent', MODERATION_TIMEOUT_MS),
       // After a refusal, the moderator must see the item's current revision.

@@ -15,7 +15,7 @@ import { colors } from '../../../ui/theme.js';
 export function PublishedVersionSheet({ prompt: { question, answerQuestion } }) {
   const { t } = useTranslation();
   if (!question) return null;
-  const { id, name, category, photoIds } = question.submission;
+  const { placeId: id, name, category, photoIds } = question.submission;
   const count = question.newPhotoCount;
   const closeSheet = () => answerQuestion(null);
 
