@@ -20,7 +20,7 @@ import { readStored } from '../support/readStored.js';
 import { fillField, openPlace, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { seedTrail } from '../support/seedTrail.js';
 import { createNorthwardSegment } from '../support/tracks.js';
-import { createTripFixture } from '../support/tripFixtures.js';
+import { createTripFixture, FUTURE_DATES } from '../support/tripFixtures.js';
 import { openTrip, renderTripsTab } from '../support/tripScreens.js';
 
 const HOUR_MS = 3_600_000;
@@ -166,10 +166,10 @@ test('queues a report made offline, at the point of the track nearest to the pin
   const { placeId, atKm2 } = await seedNewTrail();
   const { services, user } = await renderAsContributor();
   await openPlace(services, placeId);
-  await screen.findByText('View the trail');
   await pressButton('Report danger');
   await pressButton('Trail closed');
   await pressButton('Choose on the map');
+  await screen.findAllByTestId('map-polyline');
   const coordinate = { latitude: atKm2.lat, longitude: atKm2.lon + 0.002 };
   const pickerMap = (await screen.findAllByTestId('map')).at(-1);
   fireEvent.press(pickerMap, { nativeEvent: { coordinate } });
@@ -245,12 +245,12 @@ test('counts a confirmation, and offers no second one', async () => {
   await pressButton('Confirm, it is still there');
 
   await screen.findByText(/confirmed by 1 hiker/);
-  expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull());
 });
 
 test('flags the stop of a trip on a trail that has a danger', async () => {
   const { placeId } = await seedLandslide();
-  const trip = createTripFixture([[placeId]], { id: randomUUID() });
+  const trip = createTripFixture([[placeId]], { id: randomUUID(), ...FUTURE_DATES });
   trip.stops[0].place.category = 'trail';
   await renderTripsTab({ trips: [trip] });
 

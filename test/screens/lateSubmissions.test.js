@@ -1,18 +1,18 @@
 // Submit Place after an attempt that failed on the phone but reached the server.
 import { buildSubmission } from '@embellie/domain/community/submissions';
 import { screen, waitFor } from '@testing-library/react-native';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { getDatabase } from '../../functions/shared/firestore.js';
 import { setAiOutcome } from '../support/aiCheck.js';
-import { createTestImage, submitPlace } from '../support/community.js';
+import { createTestImage } from '../support/community.js';
 import {
   listOwnDocuments,
   openProfileRow,
   pressControl,
   renderAsContributor,
+  submitCheckedPlace,
+  waitForSubmission,
 } from '../support/communityScreens.js';
-import { readStored } from '../support/readStored.js';
 import { fillField, pressButton, setOnline } from '../support/renderApp.js';
 
 const CONNECTION_ERROR = 'This needs a connection. Check yours and try again.';
@@ -25,18 +25,13 @@ function describeNewPlace() {
   return { name: `Salto ${placeCount}`, category: 'waterfall', lat: 38 + placeCount / 10, lon: -4 };
 }
 
-const waitForSubmission = (placeId, expectedFields) =>
-  waitFor(async () =>
-    expect(await readStored(`submissions/${placeId}`)).toMatchObject(expectedFields),
-  );
-
-/** Submits `place` with one photo. `disconnect(services)` runs between the upload and the write. */
-async function submitWithFailure(place, disconnect) {
+/** Submits `place` with one photo. The phone goes offline between the upload and the write. */
+async function submitWithFailure(place) {
   const location = createSimulatedLocation({ position: { lat: place.lat, lon: place.lon } });
   const { services, user } = await renderAsContributor({ location });
   services.picker.image = await createTestImage();
   jest.spyOn(services.picker, 'readPhotoBase64').mockImplementationOnce(async () => {
-    await disconnect(services);
+    services.connectivity.setOnline(false);
     return services.picker.image.toString('base64');
   });
   await openProfileRow('Submit a place');
@@ -52,17 +47,15 @@ async function submitWithFailure(place, disconnect) {
 }
 
 /** Stores the failed attempt as its late write would, without the 15 s that a timeout takes. */
-async function setUpDecidedAttempt(aiOutcome, expectedStatus) {
+async function setUpCheckedAttempt(aiVerdict) {
   const values = describeNewPlace();
-  await setAiOutcome(values.name, aiOutcome);
-  const attempt = await submitWithFailure(values, ({ connectivity }) =>
-    connectivity.setOnline(false),
-  );
+  await setAiOutcome(values.name, aiVerdict);
+  const attempt = await submitWithFailure(values);
   const { services, user, placeId, photoId } = attempt;
   const content = { values, photoIds: [photoId], language: 'en', createdAt: new Date() };
   const { path, data } = buildSubmission({ uid: user.uid, placeId, ...content });
   await getDatabase().doc(path).set(data);
-  await waitForSubmission(placeId, { status: expectedStatus });
+  await waitForSubmission(placeId, { aiVerdict });
   await setOnline(services, true);
   return attempt;
 }
@@ -75,14 +68,9 @@ async function expectPublishedPlace(user, name) {
   );
 }
 
-test('sends a changed draft as an edit when the write that timed out is pending', async () => {
-  const place = describeNewPlace();
-  await setAiOutcome(place.name, 'unsure');
-  const { services, placeId } = await submitWithFailure(place, ({ firebase }) =>
-    disableNetwork(firebase.db),
-  );
+test('sends a changed draft as an edit when the earlier one is pending', async () => {
+  const { placeId } = await setUpCheckedAttempt('unsure');
   await fillField('Name', 'Salto del Corzo');
-  await enableNetwork(services.firebase.db);
 
   await pressButton('Retry');
 
@@ -91,7 +79,7 @@ test('sends a changed draft as an edit when the write that timed out is pending'
 });
 
 test('counts an unchanged draft as sent when it is already published', async () => {
-  await setUpDecidedAttempt('accept', 'published');
+  await setUpCheckedAttempt('accept');
 
   await pressButton('Retry');
 
@@ -99,7 +87,7 @@ test('counts an unchanged draft as sent when it is already published', async () 
 });
 
 test('sends a changed draft as a new submission when the earlier one was rejected', async () => {
-  const { user } = await setUpDecidedAttempt('reject', 'rejected');
+  const { user } = await setUpCheckedAttempt('reject');
   await fillField('Name', 'Salto del Tejo');
 
   await pressButton('Retry');
@@ -109,7 +97,7 @@ test('sends a changed draft as a new submission when the earlier one was rejecte
 
 describe('a changed draft whose earlier version is published', () => {
   test('adds its new photo to the published place', async () => {
-    const { user, placeId } = await setUpDecidedAttempt('accept', 'published');
+    const { user, placeId } = await setUpCheckedAttempt('accept');
     await pressButton('Library');
     await screen.findByRole('button', { name: 'Remove photo 2' });
     await pressButton('Retry');
@@ -122,7 +110,7 @@ describe('a changed draft whose earlier version is published', () => {
   });
 
   test('can be submitted as another place', async () => {
-    const { user } = await setUpDecidedAttempt('accept', 'published');
+    const { user } = await setUpCheckedAttempt('accept');
     await fillField('Name', 'Chorrera Grande');
     await pressButton('Retry');
 
@@ -132,7 +120,7 @@ describe('a changed draft whose earlier version is published', () => {
   });
 
   test('stays in the form when the user chooses neither', async () => {
-    await setUpDecidedAttempt('accept', 'published');
+    await setUpCheckedAttempt('accept');
     await fillField('Name', 'Chorrera Chica');
     await pressButton('Retry');
     await screen.findByText('Your place is already published');
@@ -145,11 +133,8 @@ describe('a changed draft whose earlier version is published', () => {
 });
 
 test('sends an edit after an earlier edit has raised the revision', async () => {
-  const place = describeNewPlace();
-  const { user } = await renderAsContributor();
-  await setAiOutcome(place.name, 'unsure');
-  const placeId = await submitPlace(user, place);
-  await waitForSubmission(placeId, { moderationCause: 'unsure' });
+  const { placeId, user } = await submitCheckedPlace(describeNewPlace(), 'unsure');
+  await renderAsContributor({ user });
   await openProfileRow('My contributions');
   await pressButton('Edit or delete');
   await pressButton('Edit');

@@ -4,8 +4,7 @@ import { createUser } from '../../dev/backend/users.js';
 import { seedUserDocument } from '../../dev/community/writeContent.js';
 import { createSimulatedLocation } from '../../dev/standIns/createSimulatedLocation.js';
 import { getDatabase } from '../../functions/shared/firestore.js';
-import { setAiOutcome } from '../support/aiCheck.js';
-import { createContributor, createTestImage, submitPlace } from '../support/community.js';
+import { createContributor, createTestImage } from '../support/community.js';
 import {
   addPlatformSuffix,
   listOwnDocuments,
@@ -15,6 +14,7 @@ import {
   pressControl,
   renderAsContributor,
   setConnected,
+  submitCheckedPlace,
   submitUnsurePlace,
 } from '../support/communityScreens.js';
 import { readStored } from '../support/readStored.js';
@@ -91,7 +91,9 @@ test('opens the form when an earlier acceptance is read during the press', async
   const { services } = await renderAt(getValley(2), { user: account });
   // The handler of a press that began before the acceptance was read.
   const { onPress } = screen.UNSAFE_getByProps({ title: 'Submit a place' }).props;
+  await setConnected(services, false);
   await seedUserDocument({ uid: account.uid, displayName: 'New' });
+  await setConnected(services, true);
   const acceptanceKey = `embellie/${account.uid}/contributor/hasAcceptedRules`;
   await waitFor(async () => expect(await services.storage.getItem(acceptanceKey)).toBe('true'));
 
@@ -157,13 +159,9 @@ test('explains that a chosen file is not GPX', async () => {
 });
 
 test('sends the appeal of a rejected place to the moderators', async () => {
-  const { user } = await renderAt(getValley(4));
-  await setAiOutcome('Cueva Dudosa', 'reject');
-  const placeId = await submitPlace(user, {
-    name: 'Cueva Dudosa',
-    category: 'cave',
-    ...getValley(4),
-  });
+  const place = { name: 'Cueva Dudosa', category: 'cave', ...getValley(4) };
+  const { placeId, user } = await submitCheckedPlace(place, 'reject');
+  await renderAt(getValley(4), { user });
   await openProfileRow('My contributions');
 
   await pressButton('Appeal');
@@ -179,9 +177,9 @@ test('sends the appeal of a rejected place to the moderators', async () => {
 });
 
 test('checks a pending place again after an edit', async () => {
-  const { user } = await renderAt(getValley(5));
-  await setAiOutcome('Mirador Incierto', 'unsure');
-  await submitPlace(user, { name: 'Mirador Incierto', category: 'viewpoint', ...getValley(5) });
+  const place = { name: 'Mirador Incierto', category: 'viewpoint', ...getValley(5) };
+  const { user } = await submitCheckedPlace(place, 'unsure');
+  await renderAt(getValley(5), { user });
   await openProfileRow('My contributions');
   await screen.findByText('With a moderator');
 
@@ -207,7 +205,10 @@ test('lets a moderator publish a place on which the AI check was unsure', async 
 });
 
 test('stops offering the form as soon as the account is banned', async () => {
-  const { user } = await renderAt(getValley(6));
+  const user = await createContributor({ isModerator: true });
+  await renderAt(getValley(6), { user });
+  // This row shows that the listener of the user document has started.
+  await screen.findByText('Moderation queue');
 
   await getDatabase().doc(`users/${user.uid}`).update({ banned: true });
   await screen.findByText('Account suspended');

@@ -6,6 +6,7 @@ import { getDatabase } from '../../functions/shared/firestore.js';
 import { setAiOutcome } from './aiCheck.js';
 import { createContributor, submitPlace } from './community.js';
 import { createTestServices } from './createTestServices.js';
+import { readStored } from './readStored.js';
 import { openTab, pressButton, renderApp } from './renderApp.js';
 
 // Both platforms run on one backend, so each has its own longitudes and names.
@@ -54,12 +55,26 @@ export async function listOwnDocuments(collectionName, { uid }) {
   return docs.map((document) => ({ id: document.id, ...document.data() }));
 }
 
+export function waitForSubmission(placeId, expectedFields) {
+  return waitFor(async () =>
+    expect(await readStored(`submissions/${placeId}`)).toMatchObject(expectedFields),
+  );
+}
+
+/** Submits a place as a new `user`, and waits for the AI check to answer `aiVerdict`. */
+export async function submitCheckedPlace(values, aiVerdict) {
+  await setAiOutcome(values.name, aiVerdict);
+  const user = await createContributor();
+  const placeId = await submitPlace(user, values);
+  await waitForSubmission(placeId, { aiVerdict });
+  return { placeId, user };
+}
+
 /** Submits a place that the AI check sends to the top of the moderation queue. Returns its id. */
 export async function submitUnsurePlace(values) {
-  await setAiOutcome(values.name, 'unsure');
-  const placeId = await submitPlace(await createContributor(), values);
+  const { placeId } = await submitCheckedPlace(values, 'unsure');
   const entry = getDatabase().doc(`moderationQueue/submission_${placeId}`);
   // The queue is shared with the other tests, and lists its oldest entry first.
-  await waitFor(() => entry.update({ createdAt: new Date(-Date.now()) }));
+  await entry.update({ createdAt: new Date(-Date.now()) });
   return placeId;
 }
