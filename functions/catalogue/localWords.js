@@ -1,6 +1,9 @@
 const COLUMN_LANGUAGES = ['fr', 'de', 'es', 'ca', 'nl', 'it'];
 
-/** By English word, its translations in `COLUMN_LANGUAGES`, as `normalizeText` returns them. */
+/**
+ * By English word, its translations in `COLUMN_LANGUAGES`, as `normalizeText` returns them. The
+ * search vocabulary cannot serve here, because it does not record the language of a word.
+ */
 const TRANSLATIONS = {
   abbey: ['abbaye', 'abtei kloster', 'abadia', 'abadia', 'abdij', 'abbazia'],
   basilica: ['basilique', 'basilika', 'basilica', 'basilica', 'basiliek', 'basilica'],
@@ -33,8 +36,18 @@ const TRANSLATIONS = {
   waterfall: ['cascade', 'fall', 'cascada', 'cascada', 'waterval', 'cascata'],
 };
 
+const GENERIC_WORDS = new Set(
+  Object.values(TRANSLATIONS)
+    .flat()
+    .flatMap((words) => words.split(' ')),
+);
+
 /** The languages of a country besides the main one, which `Intl` knows. */
 const REGIONAL_LANGUAGES = { BE: ['fr', 'de'], CH: ['fr', 'it'], ES: ['ca'] };
+
+export function isGenericWord(word) {
+  return GENERIC_WORDS.has(word);
+}
 
 export function getMainLanguage(country) {
   return new Intl.Locale('und', { region: country }).maximize().language;

@@ -1,6 +1,6 @@
 import { splitWords } from '@embellie/domain/search/normalize';
 import { isDistinctiveWord } from '@embellie/domain/search/vocabulary';
-import { getMainLanguage, listLocalWords } from './localWords.js';
+import { getMainLanguage, isGenericWord, listLocalWords } from './localWords.js';
 
 // Accents stay in the words, unlike in a search: "muséum" is not English.
 const WORD_SEPARATOR = /[^\p{L}\p{M}]+/u;
@@ -29,7 +29,9 @@ function isLocalForm({ placeName, placeNames }, name, country) {
   if (placeName === name || getMainLanguage(country) === 'en') return false;
   if (placeNames?.en === name) return true;
   // A name of generic words only, such as "Château-Musée", does not identify the place.
-  const isSpecific = splitWords(placeName).some(isDistinctiveWord);
+  const isSpecific = splitWords(placeName).some(
+    (word) => isDistinctiveWord(word) && !isGenericWord(word),
+  );
   return isSpecific && translatesEnglishWord(placeName, name, country);
 }
 

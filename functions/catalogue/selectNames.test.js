@@ -35,8 +35,12 @@ test('keeps an English name when the later one is in the language of another cou
   );
 });
 
-test('keeps an English name when the later one has only generic words', () => {
-  expect(selectName(['Montsoreau Museum', 'Château-Musée'], 'FR')).toBe('Montsoreau Museum');
+test.each([
+  ['Montsoreau Museum', 'Château-Musée'],
+  ['Salses Fortress', 'Forteresse'],
+  ['Padirac Cave', 'Le Gouffre'],
+])('keeps "%s" when the later name "%s" has only generic words', (name, laterName) => {
+  expect(selectName([name, laterName], 'FR')).toBe(name);
 });
 
 test('keeps the first name of a place that has no country', () => {
