@@ -109,6 +109,19 @@ describe('a changed draft whose earlier version is published', () => {
     expect(photos.filter(({ source }) => source === 'community')).toMatchObject([{ placeId }]);
   });
 
+  test('is discarded when the user keeps the published version', async () => {
+    await setUpCheckedAttempt('accept');
+    await fillField('Name', 'Chorrera Vieja');
+    await pressButton('Retry');
+
+    await pressButton(/^Keep the published version/);
+
+    await screen.findByText('My contributions');
+    await pressButton('Back');
+    await openProfileRow('Submit a place');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
   test('can be submitted as another place', async () => {
     const { user } = await setUpCheckedAttempt('accept');
     await fillField('Name', 'Chorrera Grande');

@@ -66,6 +66,7 @@ export function useSendSubmission(uid, editedSubmission) {
     const choice = await publishedPrompt.askUser({ submission, newPhotoCount: newPhotos.length });
     if (choice === 'submitAnother') return sendUnderNewId(values, check, form);
     if (choice !== 'keepPublished') return false;
+    if (newPhotos.length === 0) return true;
 
     const newValues = reassignPhotos(values, newPhotos, placeId);
     form.setValues(newValues);

@@ -41,7 +41,7 @@ test('keeps a refused edit', async () => {
   expect(selectRefusedDrafts(store.getState(), 'review')).toEqual(EXPECTED_REVIEWS);
 });
 
-test('keeps it when the review that stood in its way is deleted', async () => {
+test('keeps it when the conflicting review is deleted', async () => {
   const store = await refuseAction(addReview('castle', VALUES));
 
   store.dispatch(deleteContribution('review', 'user-1_castle'));
