@@ -174,7 +174,7 @@ describe('reporting and blocking', () => {
 
     await seedBlock(services.firebase.auth.currentUser, author);
 
-    await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0));
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image).length).toBe(0));
   });
 });
 
@@ -237,7 +237,7 @@ describe('votes', () => {
     await waitFor(async () =>
       expect(await readStored(`photos/${photoId}`)).toMatchObject({ status: 'published' }),
     );
-    await waitFor(() => expect(screen.queryByText(place.name)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(place.name)).not.toBeOnTheScreen());
   });
 
   test('casts the vote of an unverified user once their email address is verified', async () => {

@@ -245,7 +245,9 @@ test('counts a confirmation, and offers no second one', async () => {
   await pressButton('Confirm, it is still there');
 
   await screen.findByText(/confirmed by 1 hiker/);
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Confirm/ })).not.toBeOnTheScreen(),
+  );
 });
 
 test('flags the stop of a trip on a trail that has a danger', async () => {

@@ -76,7 +76,7 @@ test('acceptance 2: a trip for next weekend has two days of stops within 10 km a
 
   await planTwoDays(TOWN, nextSaturday);
 
-  await waitFor(() => expect(screen.getAllByText('21°')).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText('21°').length).toBe(2));
   expect(screen.getAllByRole('tab').map((tab) => within(tab).getAllByText('21°').length)).toEqual([
     1, 1,
   ]);
