@@ -1,11 +1,10 @@
-import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import {
   clearExpiredReports,
   refreshDangerReport,
 } from '../../functions/community/dangerExpiry.js';
 import { handleEvent as processDangerReport } from '../../functions/community/processDangerReport.js';
 import { waitUntil } from '../support/backend.js';
-import { confirmDanger, seedDangerReport } from '../support/community.js';
+import { confirmDanger, seedDailyUsage, seedDangerReport } from '../support/community.js';
 import { readStored } from '../support/readStored.js';
 import { captureChange, setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
 
@@ -81,10 +80,7 @@ test('a deleted report loses its confirmations', async () => {
 });
 
 test('a burst keeps only the reports within the daily limit', async () => {
-  await context.database.doc('dailyUsage/author').set({
-    ...getCurrentUsage(undefined, Date.now()),
-    dangerReport: Array(DAILY_LIMITS.dangerReport - 1).fill('key'),
-  });
+  await seedDailyUsage('author', 'dangerReport', { remainingCount: 1 }, context.database);
   expect(await postReport('last')).toBeDefined();
   expect(await postReport('excess')).toBeUndefined();
 });

@@ -1,31 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { buildVote } from '@embellie/domain/community/votes';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
 import '../../src/community/services/contributionsApi.js';
 import { acceptRules } from '../../src/community/store/contributionActions.js';
 import { api } from '../../src/store/api.js';
 import { QUEUED_SERVER_TIMESTAMP } from '../../src/store/writeQueueSlice.js';
 import { getDatabase } from '../support/backend.js';
 import { createMemoryStorage } from '../support/createMemoryStorage.js';
+import { closeMockUserClient, openMockUserClient } from '../support/mockUserClient.js';
 import { restoreSignedInStore } from '../support/restoreSignedInStore.js';
 
 const uid = randomUUID();
 let firebase;
 
 beforeAll(() => {
-  const claims = { sub: uid, email_verified: true };
-  const db = getFirestore(initializeApp({ projectId: process.env.GCLOUD_PROJECT }, uid));
-  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
-  connectFirestoreEmulator(db, host, Number(port), { mockUserToken: claims });
-  const currentUser = { uid, getIdTokenResult: async () => ({ claims }) };
-  firebase = { db, auth: { currentUser, authStateReady: async () => {} } };
+  firebase = openMockUserClient(uid, { email_verified: true });
 });
 
-afterAll(async () => {
-  await terminate(firebase.db);
-  await deleteApp(firebase.db.app);
-});
+afterAll(() => closeMockUserClient(firebase));
 
 test('a vote is accepted while the acceptance of the rules is still queued', async () => {
   // Without `createdAt`, the photo is in no list that another test reads.

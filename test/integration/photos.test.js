@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { getChallenge } from '@embellie/domain/community/challenges';
-import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import { getPhotoUrl } from '@embellie/domain/community/photos';
 import {
   callFunction,
@@ -10,7 +9,13 @@ import {
   runScheduledFunction,
   waitUntil,
 } from '../support/backend.js';
-import { castVote, createContributor, createTestImage, seedPhoto } from '../support/community.js';
+import {
+  castVote,
+  createContributor,
+  createTestImage,
+  seedDailyUsage,
+  seedPhoto,
+} from '../support/community.js';
 import { createGeotaggedImage, HEIC_HEADER, listMetadataSegments } from '../support/photoFiles.js';
 import { readStored } from '../support/readStored.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
@@ -121,9 +126,7 @@ describe('uploadPhoto', () => {
     expect(uploadImage({}, null)).rejects.toMatchObject({ code: 'unauthenticated' }));
 
   test('refuses an upload over the daily limit', async () => {
-    const photo = Array(DAILY_LIMITS.photo).fill('key');
-    const usage = { ...getCurrentUsage(undefined, Date.now()), photo };
-    await getDatabase().doc(`dailyUsage/${author.uid}`).set(usage);
+    await seedDailyUsage(author.uid, 'photo');
     await expectRefusal(uploadImage(), 'resource-exhausted', 'dailyLimit');
   });
 

@@ -1,11 +1,10 @@
-import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import { getQueueReference } from '../../functions/moderation/queue.js';
 import { resolveQueueEntry } from '../../functions/moderation/resolveQueueEntry.js';
 import { deleteExpiredPhotos } from '../../functions/photos/photoStore.js';
 import { requestVerdict } from '../../functions/submissions/aiCheck.js';
 import { checkSubmission, retryDueChecks } from '../../functions/submissions/checkSubmission.js';
 import { cleanUpDeletedSubmission } from '../../functions/submissions/submissionLifecycle.js';
-import { submitPlace } from '../support/community.js';
+import { seedDailyUsage, submitPlace } from '../support/community.js';
 import { openIsolatedDatabase } from '../support/openIsolatedDatabase.js';
 import { seedCatalogue } from '../support/seedCatalogue.js';
 import { setUpIsolatedDatabase } from '../support/setUpIsolatedDatabase.js';
@@ -143,10 +142,7 @@ test.each(['not JSON', '[]', '[{"polyline":"??","elevations":"x"}]'])(
 );
 
 test('a submission over the daily limit is rejected', async () => {
-  await context.database.doc('dailyUsage/author').set({
-    ...getCurrentUsage(undefined, context.now()),
-    submission: Array(DAILY_LIMITS.submission).fill('key'),
-  });
+  await seedDailyUsage('author', 'submission', { now: context.now() }, context.database);
   expect((await readSubmission(await submitAndCheck())).rejectionCause).toBe('dailyLimit');
 });
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { appendStop, removeStops, reorderDay } from '@embellie/domain/tripStops';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel, terminate } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { commitWrites } from '../../src/services/commitWrites.js';
 import { selectNoticeName } from '../../src/store/noticesSlice.js';
 import { startWriteQueue } from '../../src/store/startWriteQueue.js';
@@ -12,6 +11,7 @@ import { addTrip, editTrip, removeTrip } from '../../src/trips/store/tripActions
 import { selectTrip, selectTrips } from '../../src/trips/store/tripsSlice.js';
 import { getDatabase, waitUntil } from '../support/backend.js';
 import { createMemoryStorage } from '../support/createMemoryStorage.js';
+import { closeMockUserClient, openMockUserClient } from '../support/mockUserClient.js';
 import { restoreSignedInStore } from '../support/restoreSignedInStore.js';
 import { createStopPlace, createTripFixture, listPlaceIdsByDay } from '../support/tripFixtures.js';
 
@@ -22,16 +22,10 @@ beforeEach(() => {
   // The SDK logs a warning for each write that the rules deny.
   setLogLevel('silent');
   uid = randomUUID();
-  const db = getFirestore(initializeApp({ projectId: process.env.GCLOUD_PROJECT }, uid));
-  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
-  connectFirestoreEmulator(db, host, Number(port), { mockUserToken: { sub: uid } });
-  firebase = { db, auth: { currentUser: { uid }, authStateReady: async () => {} } };
+  firebase = openMockUserClient(uid);
 });
 
-afterEach(async () => {
-  await terminate(firebase.db);
-  await deleteApp(firebase.db.app);
-});
+afterEach(() => closeMockUserClient(firebase));
 
 const createDevice = () => restoreSignedInStore(createMemoryStorage(), uid);
 const commit = (entryUid, writes) => commitWrites(firebase, entryUid, writes);

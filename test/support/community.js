@@ -1,4 +1,3 @@
-import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import { buildBlock } from '@embellie/domain/community/moderation';
 import sharp from 'sharp';
 import { createUser, fetchIdToken } from '../../dev/backend/users.js';
@@ -10,6 +9,7 @@ import {
 } from '../../dev/community/writeContent.js';
 import { processImage } from '../../functions/photos/processImage.js';
 import { getDatabase } from '../../functions/shared/firestore.js';
+import { buildDailyUsage } from './buildDailyUsage.js';
 
 export {
   castVote,
@@ -46,12 +46,10 @@ export function seedBlock({ uid }, blockedUser) {
   return getDatabase().doc(path).set(data);
 }
 
-/** Records that the user has reached today's limit of `kind`. */
-export function exhaustDailyLimit({ uid }, kind) {
-  const usage = getCurrentUsage(undefined, Date.now());
-  return getDatabase()
-    .doc(`dailyUsage/${uid}`)
-    .set({ ...usage, [kind]: Array(DAILY_LIMITS[kind]).fill('key') });
+/** Stores `buildDailyUsage`, which by default puts `uid` at today's limit of `kind`. */
+export function seedDailyUsage(uid, kind, options, database = getDatabase()) {
+  const { path, data } = buildDailyUsage(uid, kind, options);
+  return database.doc(path).set(data);
 }
 
 /** Submits a place with one photo, and returns its id without waiting for the check. */

@@ -1,4 +1,3 @@
-import { DAILY_LIMITS, getCurrentUsage } from '@embellie/domain/community/dailyLimits';
 import { getRulesAcceptancePath } from '@embellie/domain/community/moderation';
 import {
   collection,
@@ -11,6 +10,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { buildDailyUsage } from './buildDailyUsage.js';
 import { setUpRulesEnvironment } from './setUpRulesEnvironment.js';
 
 const DEFAULT_CLAIMS = { email_verified: true };
@@ -31,18 +31,14 @@ export function withFields({ path, data }, changes) {
 export function setUpCommunityRules() {
   const { getClient, seedDocument } = setUpRulesEnvironment();
   const getUserClient = (uid) => getClient(uid, CLAIMS_BY_UID[uid] ?? DEFAULT_CLAIMS);
+  const seed = ({ path, data }) => seedDocument(path, data);
 
   return {
     seedDocument,
-    seed: ({ path, data }) => seedDocument(path, data),
+    seed,
     acceptRules: (uid) => seedDocument(getRulesAcceptancePath(uid), { userId: uid }),
     banUser: (uid) => seedDocument(`users/${uid}`, { role: 'user', banned: true }),
-    /** Records that `uid` can add only `remainingCount` more items of `kind` on the day of `now`. */
-    seedUsage: (uid, kind, { remainingCount, now = Date.now() }) =>
-      seedDocument(`dailyUsage/${uid}`, {
-        ...getCurrentUsage(undefined, now),
-        [kind]: Array(DAILY_LIMITS[kind] - remainingCount).fill('key'),
-      }),
+    seedUsage: (uid, kind, options) => seed(buildDailyUsage(uid, kind, options)),
     createAs: (uid, { path, data }) => setDoc(doc(getUserClient(uid), path), data),
     updateAs: (uid, { path, data }) => updateDoc(doc(getUserClient(uid), path), data),
     deleteAs: (uid, path) => deleteDoc(doc(getUserClient(uid), path)),

@@ -1,4 +1,4 @@
-import { createContributor, exhaustDailyLimit } from '../../../test/support/community.js';
+import { createContributor, seedDailyUsage } from '../../../test/support/community.js';
 import { openDemoPlace, signInContributor } from '../communityScenes.js';
 import { DESTINATIONS, seedTrip } from '../seedTrip.js';
 
@@ -55,7 +55,7 @@ export const scenes = {
   async refusedReport(preview) {
     const { t, capture, pressButton, pressText } = preview;
     const user = await signInContributor(preview);
-    await exhaustDailyLimit(user, 'dangerReport');
+    await seedDailyUsage(user.uid, 'dangerReport');
     await openDemoPlace(preview, TRAIL_NAME);
     await pressButton(t('dangers.report'));
     await pressButton(t('dangers.types.flooding'));
