@@ -118,7 +118,9 @@ describe('a stored report', () => {
 describe('confirming a report', () => {
   const confirmAs = (uid) =>
     createAs(uid, buildDangerConfirmation({ uid, reportId: 'tree', createdAt: serverTimestamp() }));
-  beforeEach(() => Promise.all([seed(REPORT), acceptRules('other'), acceptRules('unverified')]));
+  beforeEach(() =>
+    Promise.all([seed(REPORT), ...['owner', 'other', 'unverified'].map(acceptRules)]),
+  );
 
   test('allows another verified user', () => assertSucceeds(confirmAs('other')));
 
